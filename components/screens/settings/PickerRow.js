@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Picker } from '@react-native-picker/picker';
+
+import { t } from '../../../includes/locales/Translate';
+import { FONTS, RADIUS_PX, TARGET_PX, usePalette } from '../../../includes/Theme';
+import AppText from '../../ui/AppText';
+
+/** `values` are labelled by the locale keys under `group`. */
+export default function PickerRow({ label, group, values, value, onChange }) {
+    const { fill, text } = usePalette();
+
+    return (
+        <View style={[ styles.row, { backgroundColor: fill } ]}>
+            <AppText kind='strong' style={styles.label}>{label}</AppText>
+            <Picker
+                aria-label={label}
+                accessibilityLabel={label}
+                selectedValue={value}
+                onValueChange={chosen => onChange(chosen)}
+                dropdownIconColor={text}
+                style={[ styles.picker, { color: text, backgroundColor: fill } ]}
+                itemStyle={[ styles.wheel, { color: text } ]}
+            >
+                {values.map(option => <Picker.Item key={option} value={option} label={t(`${group}.${option}`)} />)}
+            </Picker>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: 16, paddingVertical: 4, borderRadius: RADIUS_PX.row },
+    label: { flexGrow: 1, paddingVertical: 6, paddingRight: 8 },
+    picker: { minWidth: 150, maxWidth: '100%', minHeight: TARGET_PX, borderWidth: 0, fontFamily: FONTS.regular, fontSize: 16 },
+    wheel: { height: 110, fontSize: 16 },
+});

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+
+import { FlashList } from '@shopify/flash-list';
+
+import { useLayout } from '../../includes/hooks/useLayout';
+import { GAP_PX } from '../../includes/Theme';
+
+// Re-sorting must not hold the old first card in place.
+const FREE_SCROLL = { disabled: true };
+
+/** A list in the screen's column, with even gaps. */
+export default function ColumnList({ header, footer, renderItem, gap = GAP_PX, ...props }) {
+    const { column } = useLayout();
+
+    return (
+        <FlashList
+            maintainVisibleContentPosition={FREE_SCROLL}
+            ListHeaderComponent={<View style={[ column, styles.header ]}>{header}</View>}
+            ListFooterComponent={<View style={[ column, styles.footer ]}>{footer}</View>}
+            renderItem={({ item }) => <View style={[ column, { paddingTop: gap } ]}>{renderItem(item)}</View>}
+            {...props}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { gap: GAP_PX },
+    footer: { gap: 8, paddingTop: GAP_PX, paddingBottom: 24 },
+});

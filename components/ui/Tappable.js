@@ -1,0 +1,13 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+import { TARGET_PX } from '../../includes/Theme';
+
+/** Anything that can be tapped: big enough for a thumb, and visibly pressed. */
+export default function Tappable({ role = 'button', style, ...props }) {
+    return <Pressable role={role} style={({ pressed }) => [ styles.target, style, pressed && styles.pressed ]} {...props} />;
+}
+
+const styles = StyleSheet.create({
+    target: { minWidth: TARGET_PX, minHeight: TARGET_PX },
+    pressed: { opacity: 0.6 },
+});

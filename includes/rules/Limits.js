@@ -1,0 +1,21 @@
+export const MODES = [ 'drive', 'transit', 'walk', 'bike' ];
+
+export const LONGEST_NAME = 40;
+export const LONGEST_ADDRESS = 300;
+export const LONGEST_BUFFER_MIN = 120;
+export const LONGEST_LEAD_MIN = 60;
+export const LONGEST_OWN_TRAVEL_MIN = 600;
+
+export const DEFAULT_LEAD_MIN = 10;
+
+/** Cuts by characters, so that an emoji is never split in half. */
+export const clipText = (text, longest) => Array.from(text.slice(0, longest * 2)).slice(0, longest).join('');
+
+export const fitsIn = (text, longest) => clipText(text, longest) === text;
+
+/** One line with single spaces; text that shows nothing becomes ''. */
+export function tidyText(text) {
+    const line = text.replace(/[\s\u0000-\u001f\u200b]+/g, ' ').trim();
+
+    return /^[\u200c-\u200f\u2060\u202a-\u202e ]*$/.test(line) ? '' : line;
+}

@@ -1,0 +1,72 @@
+import * as Notifications from 'expo-notifications';
+import { Linking } from 'react-native';
+
+const CHANNEL_ID = 'leave-by-alerts';
+
+const linkOf = response => response?.notification.request.content.data?.link ?? null;
+
+/** `system` is the local module; only Android's has the exact-alarm calls. */
+export function createAlerts(system, channelName) {
+    Notifications.setNotificationHandler({
+        handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+    });
+
+    const ensureChannel = () => Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+        name: channelName,
+        importance: Notifications.AndroidImportance.HIGH,
+    });
+    const channel = system.canScheduleExactAlarms ? ensureChannel() : null;
+
+    return {
+        async requestPermission() {
+            await channel;
+
+            return (await Notifications.requestPermissionsAsync()).granted;
+        },
+
+        /** What stands between an alert and the user: 'blocked', 'inexact' or null. */
+        async obstacle() {
+            if (!(await Notifications.getPermissionsAsync()).granted) { return 'blocked'; }
+
+            return system.canScheduleExactAlarms?.() === false ? 'inexact' : null;
+        },
+
+        openSettings: obstacle => (obstacle === 'inexact' ? system.openExactAlarmSettings() : Linking.openSettings()),
+
+        /** [ { id, stamp } ] of what is waiting to fire. */
+        pending: async () => (await Notifications.getAllScheduledNotificationsAsync())
+            .map(({ identifier, content }) => ({ id: identifier, stamp: content.data?.stamp })),
+
+        /** Replaces any alert with the same id. One whose time has come is shown at once, since past dates are dropped. */
+        async schedule({ id, title, body, link, fireAt, stamp }) {
+            await channel;
+
+            const isAhead = fireAt > Date.now() + 1000;
+            const immediately = channel && { channelId: CHANNEL_ID };
+
+            await Notifications.scheduleNotificationAsync({
+                identifier: id,
+                content: { title, body, data: { link, stamp }, sound: true, interruptionLevel: 'timeSensitive' },
+                trigger: isAhead ? { type: 'date', date: fireAt, channelId: CHANNEL_ID } : immediately,
+            });
+        },
+
+        cancel: id => Notifications.cancelScheduledNotificationAsync(id),
+
+        clearDelivered: () => Notifications.dismissAllNotificationsAsync(),
+    };
+}
+
+/** The link of the alert that was last tapped, given only once. */
+export function takeTappedAlertLink() {
+    const link = linkOf(Notifications.getLastNotificationResponse());
+
+    Notifications.clearLastNotificationResponse();
+
+    return link;
+}
+
+export const onAlertTapped = listener => Notifications.addNotificationResponseReceivedListener(response => {
+    Notifications.clearLastNotificationResponse();
+    listener(linkOf(response));
+});

@@ -1,0 +1,12 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const buildWidgetLayouts = require('./scripts/buildWidgetLayouts');
+
+buildWidgetLayouts();
+
+const config = getDefaultConfig(__dirname);
+
+// A module then runs when it is first used, not at start-up.
+config.transformer.getTransformOptions = async () => ({ transform: { experimentalImportSupport: true, inlineRequires: true } });
+
+module.exports = config;

@@ -1,0 +1,19 @@
+const { AndroidConfig, withEntitlementsPlist, withGradleProperties } = require('expo/config-plugins');
+
+// Android's default of 6 MB would fill up with the trips of about 50 busy commutes.
+const STORAGE_MB = '200';
+
+/** List this before expo-notifications and expo-widgets: mods run in reverse, and both add the push entitlement. */
+module.exports = function withAppSettings(config) {
+    const withoutPush = withEntitlementsPlist(config, mod => {
+        delete mod.modResults['aps-environment'];
+
+        return mod;
+    });
+
+    return withGradleProperties(withoutPush, mod => {
+        AndroidConfig.BuildProperties.updateAndroidBuildProperty(mod.modResults, 'AsyncStorage_db_size_in_MB', STORAGE_MB);
+
+        return mod;
+    });
+};
