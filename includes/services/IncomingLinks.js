@@ -13,7 +13,13 @@ export const links = {
     },
 
     subscribe(listener) {
-        const subscriptions = [ Linking.addEventListener('url', ({ url }) => listener(url)), onAlertTapped(listener) ];
+        // The library keeps every link as the initial one, which a later start in this process would follow again.
+        function onLink({ url }) {
+            Linking.clearInitialURL();
+            listener(url);
+        }
+
+        const subscriptions = [ Linking.addEventListener('url', onLink), onAlertTapped(listener) ];
 
         return () => subscriptions.forEach(subscription => subscription.remove());
     },

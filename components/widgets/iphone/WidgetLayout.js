@@ -6,11 +6,14 @@ import { background, clipShape, containerBackground, frame, HStack, padding, pre
 // Before the app has first run there are no words to show but its name.
 const GALLERY_FACE = { title: 'Leave By', link: HOME_LINK };
 
-function badgeView({ badge, tone }, palette) {
+function badgeView({ badge, tone }, palette, renderingMode) {
     const { text, fill } = toneOf(palette, tone);
 
+    // A tinted Home Screen keeps only a colour's opacity, so a solid fill would swallow the word.
+    const shownFill = renderingMode === 'accented' ? `${fill}33` : fill;
+
     return (
-        <HStack modifiers={[ padding({ horizontal: 6, vertical: 2 }), background(fill), clipShape('roundedRectangle', 6) ]}>
+        <HStack modifiers={[ padding({ horizontal: 6, vertical: 2 }), background(shownFill), clipShape('roundedRectangle', 6) ]}>
             <Text modifiers={textLook(11, 'bold', text)}>{badge}</Text>
         </HStack>
     );
@@ -42,7 +45,11 @@ export default function widgetLayout(props, environment) {
         >
             {present(
                 <HStack spacing={4}>
-                    {present(<Text modifiers={textLook(14, 'bold', palette.text)}>{face.title}</Text>, <Spacer />, face.badge && badgeView(face, palette))}
+                    {present(
+                        <Text modifiers={textLook(14, 'bold', palette.text)}>{face.title}</Text>,
+                        <Spacer />,
+                        face.badge && badgeView(face, palette, environment.widgetRenderingMode),
+                    )}
                 </HStack>,
                 <Spacer minLength={0} />,
                 face.caption && <Text modifiers={textLook(11, 'medium', palette.muted)}>{face.caption}</Text>,
