@@ -23,8 +23,8 @@ export const createPreviewFrame = (world, startsOnWidget) => function PreviewFra
 
     return (
         <View style={[ styles.fill, { backgroundColor: background } ]}>
-            <View role='banner'>
-                <Tappable aria-expanded={isPanelOpen} onPress={() => setIsPanelOpen(!isPanelOpen)} style={[ styles.banner, { backgroundColor: tones.stale.fill } ]}>
+            <View role='banner' style={{ backgroundColor: tones.stale.fill }}>
+                <Tappable aria-expanded={isPanelOpen} onPress={() => setIsPanelOpen(!isPanelOpen)} style={styles.banner}>
                     <AppText kind='small' color='stale' centered style={styles.words}>{t('preview.banner')}</AppText>
                     <Icon name={isPanelOpen ? 'chevron-up' : 'chevron-down'} size={18} color='stale' />
                 </Tappable>

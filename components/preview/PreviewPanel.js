@@ -5,7 +5,6 @@ import { useLayout } from '../../includes/hooks/useLayout';
 import { t } from '../../includes/locales/Translate';
 import { MODES } from '../../includes/rules/Limits';
 import { refreshCommutes } from '../../includes/sync/Refresh';
-import { usePalette } from '../../includes/Theme';
 import { ScrollColumn } from '../ui/ScreenFrame';
 import Stepper from '../ui/Stepper';
 import WidgetPreview from './WidgetPreview';
@@ -30,7 +29,7 @@ export default function PreviewPanel({ world, showsWidget, onOpenLink }) {
     const [ allMinutes, setAllMinutes ] = useState(world.minutes);
 
     return (
-        <ScrollColumn style={styles.panel} frameStyle={{ maxHeight: height * 0.42, backgroundColor: usePalette().tones.stale.fill }}>
+        <ScrollColumn style={styles.panel} frameStyle={{ maxHeight: height * 0.42 }}>
             {world.hasTravelTimes && MODES.map(mode => {
                 const minutes = allMinutes[mode];
                 const hasMinutes = typeof minutes === 'number';

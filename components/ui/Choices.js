@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS_PX, usePalette } from '../../includes/Theme';
+import { RADIUS_PX, TARGET_PX, usePalette } from '../../includes/Theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Tappable from './Tappable';
 
 /** Equal segments that wrap. An option is { key, label, name?, icon?, note?, isChosen, isGreyed?, onPress }. */
 export default function Choices({ label, options, multiple = false }) {
-    const { primary, fill, outline } = usePalette();
+    const { background, primary, fill, outline } = usePalette();
 
     return (
-        <View role={multiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.group}>
+        <View role={multiple ? 'group' : 'radiogroup'} aria-label={label} style={[ styles.group, multiple && styles.touching ]}>
             {options.map(({ key, label: text, name, icon, note, isChosen, isGreyed, onPress }) => {
                 const color = (isGreyed && 'muted') || (isChosen ? 'onPrimary' : 'text');
                 const look = isGreyed
@@ -25,7 +25,7 @@ export default function Choices({ label, options, multiple = false }) {
                         aria-checked={isChosen}
                         disabled={isGreyed}
                         onPress={onPress}
-                        style={[ styles.segment, multiple && styles.even, look ]}
+                        style={[ styles.segment, look, multiple && [ styles.round, { borderColor: background } ] ]}
                     >
                         {icon && <Icon name={icon} color={isGreyed ? 'outline' : color} />}
                         <AppText kind='label' color={color} centered>{text}</AppText>
@@ -51,7 +51,10 @@ const styles = StyleSheet.create({
         borderColor: 'transparent',
         borderRadius: RADIUS_PX.row - 2,
     },
-    even: { flexGrow: 0, minWidth: '23%' },
+
+    // Seven full-size targets fit a phone's width only if their gaps are drawn as borders.
+    touching: { gap: 0 },
+    round: { flexGrow: 0, flexBasis: 'auto', minWidth: TARGET_PX, paddingHorizontal: 2, borderWidth: 2, borderRadius: RADIUS_PX.pill },
     greyed: { borderStyle: 'dashed' },
     solid: { borderStyle: 'solid' },
 });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { t } from '../../includes/locales/Translate';
@@ -20,12 +21,25 @@ export function Field({ label, problem, hint, children }) {
     );
 }
 
-export function TextBox({ label, hasProblem, end, ...props }) {
-    const { surface, outline, text, muted, tones } = usePalette();
+export function TextBox({ label, hasProblem, end, onBlur, ...props }) {
+    const { surface, outline, primary, text, muted, tones } = usePalette();
+    const [ isFocused, setIsFocused ] = useState(false);
+
+    const borderColor = hasProblem ? tones.late.text : isFocused ? primary : outline;
 
     return (
-        <View style={[ styles.box, { backgroundColor: surface, borderColor: hasProblem ? tones.late.text : outline } ]}>
-            <TextInput aria-label={label} placeholderTextColor={muted} style={[ styles.input, { color: text } ]} {...props} />
+        <View style={[ styles.box, { backgroundColor: surface, borderColor, outlineColor: borderColor }, isFocused && styles.focused ]}>
+            <TextInput
+                aria-label={label}
+                placeholderTextColor={muted}
+                style={[ styles.input, { color: text } ]}
+                onFocus={() => setIsFocused(true)}
+                onBlur={() => {
+                    setIsFocused(false);
+                    onBlur?.();
+                }}
+                {...props}
+            />
             {end}
         </View>
     );
@@ -45,5 +59,6 @@ export function TextField({ controller: { field: { ref, value, onChange }, field
 const styles = StyleSheet.create({
     field: { gap: 6 },
     box: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: RADIUS_PX.row },
-    input: { flex: 1, minWidth: 0, minHeight: 52, paddingHorizontal: 16, borderRadius: RADIUS_PX.row, fontFamily: FONTS.regular, fontSize: 16 },
+    focused: { outlineStyle: 'solid', outlineWidth: 1 },
+    input: { flex: 1, minWidth: 0, minHeight: 52, paddingHorizontal: 16, outlineStyle: 'solid', outlineWidth: 0, fontFamily: FONTS.regular, fontSize: 16 },
 });

@@ -26,8 +26,12 @@ export const isLate = ({ phase }) => phase === 'late' || phase === 'unlikely';
 
 export const phaseText = ({ phase, minutesLate, arriveAt }) => t(`phase.${phase}`, { minutes: minutesLate, time: timeText(arriveAt) });
 
+const withLeaveDay = (text, outlook, now) => [ leaveDayLabel(outlook, now, calendarWords()), text ].filter(Boolean).join(' · ');
+
+export const leaveByText = (outlook, now) => withLeaveDay(t('phase.ahead'), outlook, now);
+
 export const captionText = (outlook, now) => (
-    [ phaseText(outlook), leaveDayLabel(outlook, now, calendarWords()), outlook.isForecast && t('card.forecast') ].filter(Boolean).join(' · ')
+    withLeaveDay(outlook.isForecast ? t('card.forecast', { caption: phaseText(outlook) }) : phaseText(outlook), outlook, now)
 );
 
 /** A stale estimate is not counted down to. */

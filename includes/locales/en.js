@@ -27,7 +27,7 @@ export default {
         spent: 'Buffer used up',
     },
     shift: { earlier: '%{minutes} min earlier', later: '%{minutes} min later' },
-    card: { forecast: 'forecast', toGo: 'in %{span}', arrive: 'arrive %{time}', arriveAlone: 'Arrive %{time}' },
+    card: { forecast: '%{caption} (forecast)', toGo: 'in %{span}', arrive: 'arrive %{time}', arriveAlone: 'Arrive %{time}' },
     standing: { onTheWay: 'On the way', done: 'Done', noEstimate: 'No estimate yet', locationOff: 'Location is off in Settings.' },
     missing: { origin: 'Choose a starting point', destination: 'Choose a destination' },
     reasons: {

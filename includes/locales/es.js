@@ -18,7 +18,7 @@ export default {
     mode: { drive: 'Coche', transit: 'Transporte', walk: 'A pie', bike: 'Bici' },
     travel: { drive: '%{minutes} min en coche', transit: '%{minutes} min en transporte', walk: '%{minutes} min a pie', bike: '%{minutes} min en bici' },
     freshness: { live: 'Al día', aging: 'Hace un rato', stale: 'Caducado', own: 'Tu tiempo · sin tráfico', computed: 'calculado %{time}' },
-    phase: { ahead: 'Sal a las', now: 'Sal ya', late: 'Sal ya — %{minutes} min tarde', unlikely: 'Difícil llegar a las %{time}' },
+    phase: { ahead: 'Hora de salida', now: 'Sal ya', late: 'Sal ya — %{minutes} min tarde', unlikely: 'Difícil llegar a las %{time}' },
     pair: {
         buffer: '%{minutes} min de margen',
         noBuffer: 'Sin margen %{time}',
@@ -27,7 +27,7 @@ export default {
         spent: 'Margen agotado',
     },
     shift: { earlier: '%{minutes} min antes', later: '%{minutes} min después' },
-    card: { forecast: 'previsión', toGo: 'en %{span}', arrive: 'llegada %{time}', arriveAlone: 'Llegada %{time}' },
+    card: { forecast: '%{caption} (previsión)', toGo: 'en %{span}', arrive: 'llegada %{time}', arriveAlone: 'Llegada %{time}' },
     standing: { onTheWay: 'En camino', done: 'Hecho', noEstimate: 'Aún sin estimación', locationOff: 'La ubicación está desactivada en Ajustes.' },
     missing: { origin: 'Elige un punto de partida', destination: 'Elige un destino' },
     reasons: {
@@ -101,7 +101,7 @@ export default {
         channel: 'Cuenta atrás de salida',
     },
     trip: {
-        left: 'Salida %{time}',
+        left: 'Saliste %{time}',
         expected: 'llegada prevista %{time}',
         elapsed: '%{span} desde que saliste',
         took: 'Llegaste en %{minutes} min',

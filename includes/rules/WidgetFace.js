@@ -39,7 +39,7 @@ function timesOf(outlook, words, today) {
 
     return {
         ...pair,
-        caption: phase === 'now' ? words.leaveNow : [ words.leaveBy, leaveDayLabel(outlook, today, calendar) ].filter(Boolean).join(' · '),
+        caption: phase === 'now' ? words.leaveNow : [ leaveDayLabel(outlook, today, calendar), words.leaveBy ].filter(Boolean).join(' · '),
         time: clockParts(clockTimeOf(leaveBy), calendar),
     };
 }

@@ -9,15 +9,16 @@ import { lockScreenCard } from './LockScreenCard';
 // Lets a held stepper, or a refresh of many commutes, count as one change.
 const GATHER_MS = 250;
 
-const shown = {};
+// Per service, what it was last given.
+const shown = new WeakMap();
 
 let queue = Promise.resolve();
 
 async function showIfChanged(surface, content) {
-    if (surface in shown && dequal(shown[surface], content)) { return; }
+    if (shown.has(surface) && dequal(shown.get(surface), content)) { return; }
 
-    await services[surface].show(content);
-    shown[surface] = content;
+    await surface.show(content);
+    shown.set(surface, content);
 }
 
 /**
@@ -31,8 +32,8 @@ export function reconcile({ renew = false } = {}) {
         change();
 
         const steps = [
-            () => showIfChanged('widgets', services.widgets.snapshotOf(currentData(), widgetWords(), Date.now())),
-            () => showIfChanged('lockScreen', lockScreenCard(currentData(), Date.now())),
+            () => showIfChanged(services.widgets, services.widgets.snapshotOf(currentData(), widgetWords(), Date.now())),
+            () => showIfChanged(services.lockScreen, lockScreenCard(currentData(), Date.now())),
             () => syncAlerts({ renew }),
         ];
 

@@ -5,7 +5,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useTapAtZero } from '../../../includes/hooks/useCountdownEffects';
 import { useRefresh } from '../../../includes/hooks/useRefresh';
 import { t } from '../../../includes/locales/Translate';
-import { isLate, phaseText, shiftText, spokenCountdown, summaryText, whenText } from '../../../includes/locales/Wording';
+import { isLate, leaveByText, phaseText, shiftText, spokenCountdown, summaryText, timeText } from '../../../includes/locales/Wording';
 import { countdownDigits, countdownSpans, countdownTone, keepsScreenAwake } from '../../../includes/rules/Countdown';
 import AppText from '../../ui/AppText';
 import Badge from '../../ui/Badge';
@@ -56,8 +56,8 @@ export default function Counting({ trip, outlook, now }) {
             {keepsScreenAwake(outlook, now) && <StayAwake />}
             {!isAhead && <AppText kind='headline' color={tone} centered>{phaseText(outlook)}</AppText>}
             <AppText {...leaveByLook} centered>
-                {`${t('phase.ahead')} `}
-                <AppText testID='leave-by' {...leaveByLook}>{whenText(outlook.leaveBy, now)}</AppText>
+                {`${leaveByText(outlook, now)} `}
+                <AppText testID='leave-by' {...leaveByLook}>{timeText(outlook.leaveBy)}</AppText>
             </AppText>
             {shift && <Badge {...shiftLook(outlook)} label={t('countdown.trafficChanged', { shift })} style={styles.shift} />}
             <BufferPair outlook={outlook} now={now} />

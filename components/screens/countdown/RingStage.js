@@ -17,7 +17,7 @@ const RESERVED_PX = { portrait: 440, landscape: 200 };
 function TickingDigits({ digitsAt, ringPx, color, testID }) {
     const digits = digitsAt(useNow({ stepMs: SECOND_MS }));
 
-    return <BigDigits testID={testID} digits={digits} size={Math.floor(ringPx * 1.3 / Math.max(5.2, digits.length))} color={color} />;
+    return <BigDigits testID={testID} digits={digits} size={Math.floor(ringPx * 1.22 / Math.max(4.9, digits.length))} color={color} />;
 }
 
 /** The ring with its digits, and `children` below it or, in landscape, beside it. A screen reader hears `spoken`, not the seconds. */
