@@ -27,7 +27,7 @@ export default function TimeBlock({ outlook, now }) {
             <Freshness outlook={outlook} now={now} />
             <View style={styles.time}>
                 <AppText kind={isUrgent ? 'title' : 'body'} color={isUrgent ? urgentColor : 'muted'} centered>{captionText(outlook, now)}</AppText>
-                <BigDigits testID='leave-by' {...parts} size={size} color={outlook.freshness === 'stale' ? 'outline' : isLate(outlook) ? 'late' : 'text'} />
+                <BigDigits testID='leave-by' {...parts} size={size} color={outlook.freshness === 'stale' ? 'dimmed' : isLate(outlook) ? 'late' : 'text'} />
                 {shift && <Badge {...shiftLook(outlook)} label={shift} />}
             </View>
             <BufferPair outlook={outlook} now={now} />

@@ -47,16 +47,17 @@ export function reconcile({ renew = false } = {}) {
 export function followStore() {
     let timer = null;
 
-    function reconcileSoon() {
+    function reconcileSoon(options) {
         timer ??= setTimeout(() => {
             timer = null;
-            reconcile();
+            reconcile(options);
         }, GATHER_MS);
     }
 
     const unsubscribe = store.subscribe(({ data }, before) => data !== before.data && reconcileSoon());
 
-    reconcileSoon();
+    // After a force-stop, Android still lists the alerts whose alarms it has cancelled.
+    reconcileSoon({ renew: true });
 
     return () => {
         unsubscribe();

@@ -4,7 +4,6 @@ import App from '../../App';
 import { reopen } from './Core';
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-font', () => ({ loadAsync: jest.fn(), isLoaded: () => true }));
 
 // There is no layout here, so the list is told that everything fits on screen.

@@ -1,0 +1,95 @@
+const { expect, test } = require('./Preview');
+
+test('the panel changes the sample minutes, and the card and the widget re-solve', async ({ app }) => {
+    await app.open('/?sample=1');
+    await app.press(/^Preview/);
+
+    for (let count = 0; count < 4; count++) { await app.press('Increase Drive'); }
+
+    await expect(app.id('commute-card')).toContainText(/08:12.*min earlier/);
+    await expect(app.id('widget')).toContainText('08:12');
+});
+
+test('the switches for a 12-hour clock and for no travel-time service', async ({ app }) => {
+    await app.open('/?sample=1&clock=12&maps=none');
+
+    await expect(app.id('leave-by')).toHaveText('8:16 AM');
+    await expect(app.id('freshness')).toHaveText(/Your time · no traffic$/);
+});
+
+test('fonts and icons load, though the screens load late', async ({ app, page }) => {
+    await app.open('/?sample=1');
+    await app.openDetail();
+
+    await expect.poll(() => page.evaluate(() => [ ...document.fonts ].filter(font => font.status === 'loaded').map(font => font.family).sort()))
+        .toEqual([ 'Figtree-Bold', 'Figtree-ExtraBold', 'Figtree-Medium', 'MaterialDesignIcons' ]);
+});
+
+test('holding the stepper repeats, and stops at its limit', async ({ app, page }) => {
+    await app.open('/?sample=1');
+    await app.openDetail();
+    await app.button('Decrease Buffer').hover();
+    await page.mouse.down();
+    await expect(app.text('No margin')).toBeVisible();
+    await page.mouse.up();
+    await app.press('Increase Buffer');
+
+    await expect(app.id('leave-by')).toHaveText('08:25');
+});
+
+test('a time can be picked, and markup in a name stays text', async ({ app, page }) => {
+    const name = '<img src=x> %{time} "a\\b" 🚲';
+
+    await app.open('/');
+    await app.press('Add first commute');
+    await app.fillCommute(name);
+    await app.fill('Arrival time', '');
+    await app.press('Pick a time');
+    await app.press('OK');
+    await expect(page.getByRole('textbox', { name: 'Arrival time' })).toHaveValue('09:00');
+    await app.press('Save');
+
+    await expect(app.id('commute-card')).toContainText(name);
+});
+
+test('settings are kept, and "Delete all data" keeps only Pro', async ({ app, page }) => {
+    await app.open('/?sample=3');
+    await app.press('Settings');
+    await page.getByLabel('Default mode').selectOption('bike');
+    await page.getByRole('switch', { name: 'Use location' }).click();
+    await app.text('Calendar detection').click();
+    await page.reload();
+    await app.press('Settings');
+
+    await expect(page.getByLabel('Default mode')).toHaveValue('bike');
+    await expect(page.getByRole('switch', { checked: true })).toHaveCount(2);
+
+    await app.press('Delete all data');
+    await app.press('Delete everything');
+    await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([ 'leaveby/settings' ]);
+    await page.reload();
+    await expect(app.text('No commutes yet')).toBeVisible();
+    await app.press('Settings');
+    await expect(app.text('Pro is unlocked')).toBeVisible();
+});
+
+test.describe('at 320 px', () => {
+    test.use({ viewport: { width: 320, height: 640 } });
+
+    for (const [ buffer, minutes ] of [ [ 0, 3 ], [ 120, 3 ], [ 1, 240 ], [ 120, 240 ] ]) {
+        test(`the bar's labels do not collide with buffer ${buffer} and ${minutes} minutes' travel`, async ({ app, page }) => {
+            await app.open(`/?sample=1&clock=12&drive=${minutes}`, '01:00');
+            await app.openDetail();
+
+            for (let count = 0; count < Math.abs(buffer - 10); count++) { await app.button(buffer < 10 ? 'Decrease Buffer' : 'Increase Buffer').press('Enter'); }
+
+            await expect(page.getByRole('slider', { name: 'Buffer' })).toHaveText(`${buffer} min`);
+
+            const boxes = await app.id('journey-bar').locator('[dir=auto]').evaluateAll(labels => labels.map(label => label.getBoundingClientRect().toJSON()));
+            const overlap = (a, b) => a.left < b.right - 1 && b.left < a.right - 1 && a.top < b.bottom - 1 && b.top < a.bottom - 1;
+
+            expect(boxes.length).toBeGreaterThan(6);
+            expect(boxes.filter(box => box.left < 16 || box.right > 304 || boxes.some(other => other !== box && overlap(box, other)))).toEqual([]);
+        });
+    }
+});

@@ -1,0 +1,30 @@
+const assert = require('node:assert/strict');
+const fs = require('node:fs');
+const os = require('node:os');
+const path = require('node:path');
+const { after, before, test } = require('node:test');
+
+const { filesUnder, runTool } = require('./Project');
+
+const output = fs.mkdtempSync(path.join(os.tmpdir(), 'leave-by-bundles-'));
+
+// The Hermes compiler ships for x64 only on Linux.
+const hasHermes = process.platform !== 'linux' || process.arch === 'x64';
+
+before(() => runTool('expo', [ 'export', '-p', 'ios', '-p', 'android', '--source-maps', '--output-dir', output, ...hasHermes ? [] : [ '--no-bytecode' ] ]));
+after(() => fs.rmSync(output, { recursive: true }));
+
+for (const [ platform, ownWidgets, otherWidgets ] of [
+    [ 'ios', 'node_modules/expo-widgets/', 'node_modules/react-native-android-widget/' ],
+    [ 'android', 'node_modules/react-native-android-widget/', 'node_modules/expo-widgets/' ],
+]) {
+    test(`the ${platform} bundle holds the real services and no stand-in`, (context) => {
+        const [ map ] = filesUnder(path.join(output, '_expo/static/js', platform), /\.map$/);
+        const { sources } = JSON.parse(fs.readFileSync(map, 'utf8'));
+        const holds = part => sources.some(source => source.includes(part));
+
+        assert.deepEqual([ ownWidgets, 'services/Purchases.js', 'screens/Countdown.js', 'sync/Background.js' ].filter(part => !holds(part)), []);
+        assert.deepEqual([ otherWidgets, '/standins/', 'components/preview/', 'Setup.web.js' ].filter(holds), []);
+        context.diagnostic(`${platform}: ${(fs.statSync(map.replace(/\.map$/, '')).size / 1e6).toFixed(2)} MB`);
+    });
+}

@@ -1,0 +1,32 @@
+import en from '../../includes/locales/en';
+import es from '../../includes/locales/es';
+import { PALETTES } from '../../includes/Palette';
+
+function luminance(hex) {
+    const [ red, green, blue ] = hex.match(/\w\w/g).map(pair => Number.parseInt(pair, 16) / 255)
+        .map(level => (level <= 0.04045 ? level / 12.92 : ((level + 0.055) / 1.055) ** 2.4));
+
+    return 0.2126 * red + 0.7152 * green + 0.0722 * blue + 0.05;
+}
+
+const contrast = (one, other) => Math.max(luminance(one), luminance(other)) / Math.min(luminance(one), luminance(other));
+
+test.each(Object.keys(PALETTES))('all text in the %s palette has a contrast of 4.5', (scheme) => {
+    const { background, surface, fill, text, muted, dimmed, primary, onPrimary, tones } = PALETTES[scheme];
+    const pairs = [
+        [ onPrimary, primary ],
+        [ dimmed, surface ],
+        ...Object.values(tones).flatMap(tone => [ tone.fill, background, surface ].map(ground => [ tone.text, ground ])),
+        ...[ text, muted, primary ].flatMap(ink => [ background, surface, fill ].map(ground => [ ink, ground ])),
+    ];
+
+    expect(pairs.filter(pair => contrast(...pair) < 4.5)).toEqual([]);
+});
+
+const slotsByKey = (strings, path = '') => Object.entries(strings).flatMap(([ key, value ]) => (
+    typeof value === 'string' ? `${path}${key} ${(value.match(/%\{\w+\}/g) ?? []).sort()}` : slotsByKey(value, `${path}${key}.`)
+));
+
+test('Spanish has every English string, with the same slots', () => {
+    expect(slotsByKey(es)).toEqual(slotsByKey(en));
+});

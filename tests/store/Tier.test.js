@@ -1,0 +1,47 @@
+import { savedPlaces } from '../../includes/rules/Journey';
+import { saveCommute } from '../../includes/store/CommuteActions';
+import { deletePlace, savePlace } from '../../includes/store/PlaceActions';
+import { chooseWidgetCommute, grantPro, updateSettings } from '../../includes/store/SettingsActions';
+import { currentData } from '../../includes/store/Store';
+import { addCommute, journey, startCore } from '../support/Core';
+import { draft, GYM, HOME, OFFICE } from '../support/Examples';
+
+const NEEDS_PRO = { ok: false, reason: 'needsPro' };
+
+beforeEach(() => startCore());
+
+test('the store\'s actions enforce the free tier, and typed addresses do not use up its two places', async () => {
+    const id = await addCommute();
+    const beyondFree = () => [
+        saveCommute(draft()),
+        saveCommute(draft({ id, alertEnabled: true })),
+        savePlace({ name: 'Gym', point: GYM }),
+        updateSettings({ calendarEnabled: true }),
+        chooseWidgetCommute(1, id),
+    ];
+
+    savePlace({ name: 'Home', point: HOME });
+    savePlace({ name: 'Office', point: OFFICE });
+    updateSettings({ isPro: true });
+
+    expect(savedPlaces(currentData().places)).toHaveLength(2);
+    expect(beyondFree()).toEqual(Array(5).fill(NEEDS_PRO));
+
+    await grantPro();
+
+    expect(beyondFree().map(({ ok }) => ok)).toEqual(Array(5).fill(true));
+});
+
+test('a place in use cannot be deleted or moved onto the other end, and moving it discards the estimate', async () => {
+    const placeId = savePlace({ name: 'Office', point: OFFICE }).id;
+    const id = await addCommute({ destination: { placeId } });
+
+    expect(deletePlace(placeId)).toEqual({ ok: false, reason: 'inUse', commuteNames: [ 'Work' ] });
+    expect(savePlace({ id: placeId, name: 'Office', point: HOME })).toMatchObject({ ok: false, reason: 'sameEnds' });
+
+    savePlace({ id: placeId, name: 'HQ', point: OFFICE });
+    expect(journey(id).estimate).not.toBeNull();
+
+    savePlace({ id: placeId, name: 'HQ', point: GYM });
+    expect(journey(id).estimate).toBeNull();
+});
