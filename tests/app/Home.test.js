@@ -154,7 +154,7 @@ test('each time names its day when midnight falls between them, and no buffer me
     expect(card()).toHaveTextContent(/Tomorrow · Leave by00:06No marginNo buffer 00:06/);
 });
 
-test.each(AWKWARD_NAMES)('the card for %s reads as one sentence', async (name) => {
+test.each(AWKWARD_NAMES)('the card for %s reads as one sentence', async name => {
     await addCommute({ name });
     await launch();
 

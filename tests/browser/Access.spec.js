@@ -62,7 +62,7 @@ for (const [ colorScheme, width ] of [ [ 'light', 390 ], [ 'dark', 320 ] ]) {
         test('no screen has a serious axe finding, or a target under 48 px', async ({ app, page }) => {
             test.slow();
 
-            await walk(app, page, async (name) => {
+            await walk(app, page, async name => {
                 // Lets a dialog or a toast finish fading in.
                 await page.clock.runFor(800);
 

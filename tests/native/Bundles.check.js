@@ -18,7 +18,7 @@ for (const [ platform, ownWidgets, otherWidgets ] of [
     [ 'ios', 'node_modules/expo-widgets/', 'node_modules/react-native-android-widget/' ],
     [ 'android', 'node_modules/react-native-android-widget/', 'node_modules/expo-widgets/' ],
 ]) {
-    test(`the ${platform} bundle holds the real services and no stand-in`, (context) => {
+    test(`the ${platform} bundle holds the real services and no stand-in`, context => {
         const [ map ] = filesUnder(path.join(output, '_expo/static/js', platform), /\.map$/);
         const { sources } = JSON.parse(fs.readFileSync(map, 'utf8'));
         const holds = part => sources.some(source => source.includes(part));

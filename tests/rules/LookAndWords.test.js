@@ -11,7 +11,7 @@ function luminance(hex) {
 
 const contrast = (one, other) => Math.max(luminance(one), luminance(other)) / Math.min(luminance(one), luminance(other));
 
-test.each(Object.keys(PALETTES))('all text in the %s palette has a contrast of 4.5', (scheme) => {
+test.each(Object.keys(PALETTES))('all text in the %s palette has a contrast of 4.5', scheme => {
     const { background, surface, fill, text, muted, dimmed, primary, onPrimary, tones } = PALETTES[scheme];
     const pairs = [
         [ onPrimary, primary ],

@@ -34,6 +34,6 @@ test.each([ ...locations, ...moreLocations ])('event location $location', ({ loc
     expect(lettersOf(placeQueryFrom(location))).toBe(lettersOf(expected));
 });
 
-test.each([ 'a', 'a ', '1 ', 'a-', '(', 'a,', 'a.', '12 Elm Road, ' ])('a huge location of "%s" gives a bounded query', (unit) => {
+test.each([ 'a', 'a ', '1 ', 'a-', '(', 'a,', 'a.', '12 Elm Road, ' ])('a huge location of "%s" gives a bounded query', unit => {
     expect(placeQueryFrom(unit.repeat(200000))?.length ?? 0).toBeLessThanOrEqual(300);
 });

@@ -14,7 +14,7 @@ function loadFixture(changes = {}) {
     return new Map(disk.entries);
 }
 
-const storedValue = (key) => {
+const storedValue = key => {
     const [ , table, id ] = key.split('/');
 
     return id ? currentData()[table][id] : currentData()[table];
@@ -32,7 +32,7 @@ test('format 1 opens whole', async () => {
     expect(reading(currentData().departure.commuteId).outlook.leaveBy).toBe(at('08:16'));
 });
 
-describe.each(KEYS)('%s', (key) => {
+describe.each(KEYS)('%s', key => {
     const text = JSON.stringify(formatOne[key]);
 
     test.each([

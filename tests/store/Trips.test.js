@@ -122,7 +122,7 @@ test('the newest 100 trips per mode are kept, far below Android\'s limit for one
 test('random taps, clock jumps, re-solves and relaunches never leave two active trips or lose a completed one', async () => {
     const step = fc.tuple(fc.constantFrom('start', 'replace', 'left', 'arrived', 'cancel', 'jump', 'reSolve', 'relaunch'), fc.integer({ min: -90, max: 300 }));
 
-    await fc.assert(fc.asyncProperty(fc.array(step, { minLength: 20, maxLength: 40 }), async (steps) => {
+    await fc.assert(fc.asyncProperty(fc.array(step, { minLength: 20, maxLength: 40 }), async steps => {
         await save();
         disk.reset();
         world = await startCore({ isPro: true });

@@ -22,7 +22,7 @@ export async function startCore({ isPro = false, region, ...overrides } = {}) {
     const world = createWorld({ isConnected: true, isOnline: () => world.isConnected, taps: 0, openedLinks: [], ...overrides });
     const onlineListeners = new Set();
 
-    world.setOnline = (isConnected) => {
+    world.setOnline = isConnected => {
         world.isConnected = isConnected;
         onlineListeners.forEach(listener => listener(isConnected));
     };

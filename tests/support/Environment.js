@@ -5,6 +5,6 @@ module.exports = class Environment extends ReactNativeEnvironment {
     async setup() {
         await super.setup();
 
-        this.global.setTimeZone = (zone) => { process.env.TZ = zone; };
+        this.global.setTimeZone = zone => { process.env.TZ = zone; };
     }
 };

@@ -132,7 +132,7 @@ test('a one-off gets one alert, and none when it is over', async () => {
     expect(pending().map(({ fireAt }) => fireAt)).toEqual([ at('08:06', 10) ]);
 });
 
-test.each(AWKWARD_NAMES)('the name %s stays text, and no address appears', async (name) => {
+test.each(AWKWARD_NAMES)('the name %s stays text, and no address appears', async name => {
     await addAlerted({ name, ownTravelMin: 20 });
 
     expect(pending()[0].body).toBe(`${name} · No buffer 08:40 · your time, no traffic`);

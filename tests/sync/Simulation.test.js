@@ -53,7 +53,7 @@ function checkNothingLost(found, before, after) {
     }
 }
 
-test.each([ 1, 2, 3, 4 ])(`${WEEKS_PER_SEED} weeks of edits, failures, clock changes and kills (seed %i)`, async (seed) => {
+test.each([ 1, 2, 3, 4 ])(`${WEEKS_PER_SEED} weeks of edits, failures, clock changes and kills (seed %i)`, async seed => {
     const random = seededRandom(seed);
     const pick = options => options[random(options.length)];
     const world = createWorld();

@@ -68,7 +68,7 @@ test('own minutes are drawn with their date and no late state, with no screen mo
     expect(drawn(5)).toContain('Tue 9 Mar · Leave by');
 });
 
-test.each(AWKWARD_NAMES)('the name %s stays text', async (name) => {
+test.each(AWKWARD_NAMES)('the name %s stays text', async name => {
     await addCommute({ name });
     await reconcile();
 

@@ -110,7 +110,7 @@ test('Spanish, a 12-hour clock, dark, medium and tomorrow', async () => {
     expect(JSON.stringify(tree.props.modifiers.find(({ $type }) => $type === 'containerBackground'))).toContain('#0f1721');
 });
 
-test.each(AWKWARD_NAMES)('the name %s stays text', async (name) => {
+test.each(AWKWARD_NAMES)('the name %s stays text', async name => {
     await addCommute({ name });
 
     expect((await widgetTexts('07:30'))[0]).toBe(name);
@@ -189,7 +189,7 @@ test('at any later moment it shows no time over 30 minutes old, and agrees with 
     }), { numRuns: 300 });
 });
 
-test.each([ 1, 20 ])('over a week with %i commutes, each widget wakes every 15 minutes before leave-by and at most 40 times a day', async (count) => {
+test.each([ 1, 20 ])('over a week with %i commutes, each widget wakes every 15 minutes before leave-by and at most 40 times a day', async count => {
     const ids = [];
 
     for (let index = 0; index < count; index++) { ids.push(await addCommute({ arrivalTime: `${String(4 + index).padStart(2, '0')}:00`, days: EVERY_DAY })); }
