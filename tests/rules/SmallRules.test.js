@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { countdownDigits, shareLeft } from '../../includes/rules/Countdown';
 import { nearestFirst } from '../../includes/rules/Distance';

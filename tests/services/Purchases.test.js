@@ -9,7 +9,7 @@ jest.mock('expo-iap', () => Object.fromEntries([
 
 const purchase = changes => ({ productId: 'leave_by_pro', purchaseState: 'purchased', ...changes });
 const storeError = code => Object.assign(new Error(code), { code });
-const announce = (listener, event) => Billing[listener].mock.calls[0][0](event);
+const announce = (listener, event) => listener.mock.calls[0][0](event);
 
 let onOwned;
 let purchases;
@@ -60,7 +60,7 @@ test.each([
     [ 'Ask to Buy', () => Promise.reject(storeError('deferred-payment')), 'pending' ],
     [ 'a pending payment on Android', async () => [ purchase({ purchaseState: 'pending' }) ], 'pending' ],
     [ 'a network error', () => Promise.reject(storeError('network-error')), 'error' ],
-    [ 'an error that only the listener hears', async () => announce('purchaseErrorListener', storeError('service-error')) && [], 'error' ],
+    [ 'an error that only the listener hears', async () => announce(Billing.purchaseErrorListener, storeError('service-error')) && [], 'error' ],
 ])('%s unlocks nothing', async (_, reply, outcome) => {
     Billing.requestPurchase.mockImplementation(reply);
 
@@ -76,10 +76,10 @@ test('"already owned" is a restore', async () => {
 });
 
 test('an approval that arrives later unlocks Pro, and another product does not', async () => {
-    await announce('purchaseUpdatedListener', purchase({ productId: 'other' }));
+    await announce(Billing.purchaseUpdatedListener, purchase({ productId: 'other' }));
     expect(onOwned).not.toHaveBeenCalled();
 
-    await announce('purchaseUpdatedListener', purchase());
+    await announce(Billing.purchaseUpdatedListener, purchase());
     expect(onOwned).toHaveBeenCalledTimes(1);
 });
 

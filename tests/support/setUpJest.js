@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { appState } from './AppState';
 import { disk } from './MemoryStorage';

@@ -17,7 +17,9 @@ function holdReplies() {
     const held = [];
 
     installServices({
-        routing: createRouting({ travelTime: request => new Promise(resolve => held.push({ ...request, reply: minutes => resolve({ travelSeconds: minutes * 60 }) })) }),
+        routing: createRouting({
+            travelTime: request => new Promise(resolve => held.push({ ...request, reply: minutes => resolve({ travelSeconds: minutes * 60 }) })),
+        }),
     });
 
     return held;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { allJourneys, readJourney } from '../../includes/rules/Journey';
 import { MODES } from '../../includes/rules/Limits';

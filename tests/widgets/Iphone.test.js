@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createPlatformServices } from '../../components/widgets/PlatformServices.ios';
 import { installServices } from '../../includes/services/Services';
@@ -166,7 +166,9 @@ test('at any later moment it shows no time over 30 minutes old, and agrees with 
     const id = await addCommute();
     const clock = instant => new Date(instant).toTimeString().slice(0, 5);
 
-    await fc.assert(fc.asyncProperty(fc.nat(3 * 3600), fc.integer({ min: 1, max: 90 }), fc.oneof(fc.nat(2000), fc.nat(200000)), async (second, minutes, laterS) => {
+    const secondsLater = fc.oneof(fc.nat(2000), fc.nat(200000));
+
+    await fc.assert(fc.asyncProperty(fc.nat(3 * 3600), fc.integer({ min: 1, max: 90 }), secondsLater, async (second, minutes, laterS) => {
         const computedAt = at('06:30') + second * 1000;
 
         await jest.advanceTimersByTimeAsync(60000);
