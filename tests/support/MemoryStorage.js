@@ -25,3 +25,5 @@ export const disk = {
         multiRemove: keys => write(() => keys.forEach(key => disk.entries.delete(key))),
     },
 };
+
+export default disk.storage;
