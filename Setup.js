@@ -15,9 +15,9 @@ import { location } from './includes/services/Location';
 import { createAlerts } from './includes/services/Notifications';
 import { createPurchases } from './includes/services/Purchases';
 import { createRouting } from './includes/services/Routing';
-import { installServices, services } from './includes/services/Services';
+import { installServices } from './includes/services/Services';
 import { grantPro } from './includes/store/SettingsActions';
-import { openStore, save } from './includes/store/Store';
+import { glimpseStore, openStore, save } from './includes/store/Store';
 import { refreshInBackground } from './includes/sync/Background';
 
 const REFRESH_TASK = 'leave-by-refresh';
@@ -60,9 +60,7 @@ export function setUp() {
 
     registerBackgroundRefresh();
     restartWhenRegionChanges(region);
-
-    // Picks up a purchase made elsewhere, approved later or left unfinished.
-    openStore().then(services.purchases.isOwned);
+    glimpseStore();
 
     return {};
 }

@@ -7,12 +7,12 @@ import * as Font from 'expo-font';
 import { createPreviewFrame } from './components/preview/PreviewFrame';
 import { addSamples } from './components/preview/Samples';
 import { currentRegion, setRegion } from './includes/locales/Translate';
-import { device, readRegion } from './includes/services/Device';
+import { device } from './includes/services/Device';
 import { installServices } from './includes/services/Services';
 import { createStandIns, createWorld } from './includes/services/standins/StandIns';
 import { readSwitches } from './includes/services/standins/Switches';
 import { grantPro } from './includes/store/SettingsActions';
-import { openStore } from './includes/store/Store';
+import { glimpseStore } from './includes/store/Store';
 
 // Phones have these built in. Here the text does not wait for them, while an icon stays blank until its font arrives.
 const loadFonts = () => Font.loadAsync({
@@ -27,7 +27,7 @@ export function setUp() {
     const switches = readSwitches(window.location.href);
     const world = createWorld({ ...switches.world, isOnline: () => navigator.onLine });
 
-    setRegion({ ...readRegion(), hour12: switches.hour12 });
+    setRegion({ languages: navigator.languages.map(tag => tag.split('-')[0]), hour12: switches.hour12, usesMiles: false });
     document.documentElement.lang = currentRegion().language;
 
     installServices({
@@ -40,7 +40,8 @@ export function setUp() {
     });
 
     loadFonts().catch(() => { /* The system's font stays. */ });
-    openStore().then(isOpen => isOpen && addSamples(switches.sampleCount));
+    import('./components/LaterCode').catch(() => { /* Only a head start: Launch asks again, and shows a failure. */ });
+    glimpseStore().then(() => addSamples(switches.sampleCount));
 
     return { Frame: createPreviewFrame(world, switches.showsWidgetOnly) };
 }

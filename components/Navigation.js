@@ -1,55 +1,46 @@
-import { createElement } from 'react';
-
-import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useQuery } from '@tanstack/react-query';
-import { useTheme } from 'react-native-paper';
 
 import { useLinks } from '../includes/hooks/useLinks';
-import { THEMES } from '../includes/Theme';
-import Home from './screens/Home';
-import Onboarding from './screens/Onboarding';
+import { PALETTES } from '../includes/Palette';
+import { usePalette } from '../includes/Theme';
 
 const Stack = createNativeStackNavigator();
 
-const LATER_OPTIONS = {
-    Detail: {},
+// Each is required on first use, so that opening one does not run the others' libraries.
+const SCREENS = {
+    Home: () => require('./screens/Home').default,
+    Onboarding: () => require('./screens/Onboarding').default,
+    Detail: () => require('./screens/Detail').default,
+    Countdown: () => require('./screens/Countdown').default,
+    Editor: () => require('./screens/Editor').default,
+    Places: () => require('./screens/Places').default,
+    PlaceEditor: () => require('./screens/PlaceEditor').default,
+    Suggestions: () => require('./screens/Suggestions').default,
+    Settings: () => require('./screens/Settings').default,
+    Upgrade: () => require('./screens/Upgrade').default,
+};
+
+const OPTIONS = {
     Countdown: { animation: 'slide_from_bottom' },
-    Editor: {},
-    Places: {},
-    PlaceEditor: {},
-    Suggestions: {},
-    Settings: {},
     Upgrade: { presentation: 'transparentModal', animation: 'fade', contentStyle: { backgroundColor: 'transparent' } },
 };
 
-const useLaterScreens = options => useQuery({
-    queryKey: [ 'laterScreens' ],
-    queryFn: async () => (await import('./screens/LaterScreens')).default,
-    staleTime: Infinity,
-    ...options,
-});
+function navigationTheme(palette) {
+    const { primary, background, text, outline } = palette;
+    const base = palette === PALETTES.dark ? DarkTheme : DefaultTheme;
 
-// Not React.lazy, which holds a screen back for 300 ms once its fallback has shown.
-function LaterScreen(props) {
-    const { data: screens } = useLaterScreens({ throwOnError: true });
-
-    return screens ? createElement(screens[props.route.name](), props) : null;
+    return { ...base, colors: { ...base.colors, primary, background, card: background, text, border: outline } };
 }
 
 export default function Navigation({ startsAtHome }) {
     const navigation = useNavigationContainerRef();
     const routes = useLinks(navigation, startsAtHome);
-    const { dark } = useTheme();
-
-    useLaterScreens({ notifyOnChangeProps: [] });
 
     return (
-        <NavigationContainer ref={navigation} initialState={{ routes }} theme={THEMES[dark ? 'dark' : 'light'].navigation} documentTitle={{ enabled: false }}>
+        <NavigationContainer ref={navigation} initialState={{ routes }} theme={navigationTheme(usePalette())} documentTitle={{ enabled: false }}>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
-                <Stack.Screen name='Home' component={Home} />
-                <Stack.Screen name='Onboarding' component={Onboarding} />
-                {Object.entries(LATER_OPTIONS).map(([ name, options ]) => <Stack.Screen key={name} name={name} component={LaterScreen} options={options} />)}
+                {Object.entries(SCREENS).map(([ name, load ]) => <Stack.Screen key={name} name={name} getComponent={load} options={OPTIONS[name]} />)}
             </Stack.Navigator>
         </NavigationContainer>
     );

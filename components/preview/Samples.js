@@ -3,7 +3,7 @@ import { DEFAULT_LEAD_MIN } from '../../includes/rules/Limits';
 import { twoDigits } from '../../includes/rules/Time';
 import { saveCommute } from '../../includes/store/CommuteActions';
 import { grantPro, updateSettings } from '../../includes/store/SettingsActions';
-import { currentData } from '../../includes/store/Store';
+import { currentData, openStore } from '../../includes/store/Store';
 import { refreshCommutes } from '../../includes/sync/Refresh';
 
 const NAMES = [ 'Work', 'Gym', 'School run', 'Evening class', 'Market' ];
@@ -27,11 +27,15 @@ function sample(index) {
     };
 }
 
-/** The `sample=N` switch. It only ever fills an empty store. */
-export function addSamples(count) {
+function isUnused() {
     const { settings, commutes, places } = currentData();
 
-    if (count < 1 || settings.onboarded || Object.keys({ ...commutes, ...places }).length > 0) { return; }
+    return !settings.onboarded && Object.keys({ ...commutes, ...places }).length === 0;
+}
+
+/** The `sample=N` switch. It only ever fills an empty store, and opens one only if the glimpse of it is empty too. */
+export async function addSamples(count) {
+    if (count < 1 || !isUnused() || !await openStore() || !isUnused()) { return; }
     if (count > 1) { grantPro(); }
 
     updateSettings({ onboarded: true });

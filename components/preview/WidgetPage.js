@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { useStoreState } from '../../includes/hooks/useData';
 import { t } from '../../includes/locales/Translate';
+import { openStore } from '../../includes/store/Store';
 import { followStore } from '../../includes/sync/Reconcile';
 import AppText from '../ui/AppText';
 import ScreenFrame, { ScrollColumn } from '../ui/ScreenFrame';
@@ -10,6 +11,7 @@ import WidgetPreview from './WidgetPreview';
 export default function WidgetPage(props) {
     const status = useStoreState(state => state.status);
 
+    useEffect(() => { openStore(); }, []);
     useEffect(followStore, [ status ]);
 
     return (

@@ -1,19 +1,17 @@
 import { StatusBar } from 'expo-status-bar';
-import { PaperProvider } from 'react-native-paper';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useScheme } from '../../includes/hooks/useScheme';
-import { THEMES } from '../../includes/Theme';
-import { Glyph } from './Icon';
-
-const PAPER_SETTINGS = { icon: Glyph };
+import { PALETTES } from '../../includes/Palette';
+import { PaletteContext } from '../../includes/Theme';
 
 export default function Themed({ children }) {
     const scheme = useScheme();
 
     return (
-        <PaperProvider theme={THEMES[scheme].paper} settings={PAPER_SETTINGS}>
+        <PaletteContext value={PALETTES[scheme]}>
             <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-            {children}
-        </PaperProvider>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>{children}</SafeAreaProvider>
+        </PaletteContext>
     );
 }

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { MINUTE_MS } from '../rules/Time';
+import { services } from '../services/Services';
 import { change } from '../store/Store';
 import { followStore, reconcile } from '../sync/Reconcile';
 import { watchClock } from './useNow';
@@ -11,7 +12,11 @@ import { useAutoRefresh } from './useRefresh';
 export function useUpkeep() {
     useAutoRefresh();
 
-    useEffect(followStore, []);
+    // After a force-stop, Android still lists the alerts whose alarms it has cancelled.
+    useEffect(() => followStore({ renew: true }), []);
+
+    // Picks up a purchase made elsewhere, approved later or left unfinished.
+    useEffect(() => { services.purchases.isOwned(); }, []);
 
     // An empty change lets a forgotten trip expire.
     useEffect(() => watchClock(() => change(), MINUTE_MS), []);

@@ -1,12 +1,17 @@
 import * as Linking from 'expo-linking';
 
-import { onAlertTapped, takeTappedAlertLink } from './Notifications';
+import { forgetTappedAlert, onAlertTapped, tappedAlertLink } from './Notifications';
+
+const initialLink = () => tappedAlertLink() ?? Linking.getLinkingURL();
 
 /** Taps on widgets, the Lock Screen and alerts, all as leaveby:// links. */
 export const links = {
-    takeInitial() {
-        const link = takeTappedAlertLink() ?? Linking.getLinkingURL();
+    hasInitial: () => Boolean(initialLink()),
 
+    takeInitial() {
+        const link = initialLink();
+
+        forgetTappedAlert();
         Linking.clearInitialURL();
 
         return link;

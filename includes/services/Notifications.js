@@ -57,16 +57,11 @@ export function createAlerts(system, channelName) {
     };
 }
 
-/** The link of the alert that was last tapped, given only once. */
-export function takeTappedAlertLink() {
-    const link = linkOf(Notifications.getLastNotificationResponse());
+export const tappedAlertLink = () => linkOf(Notifications.getLastNotificationResponse());
 
-    Notifications.clearLastNotificationResponse();
-
-    return link;
-}
+export const forgetTappedAlert = () => Notifications.clearLastNotificationResponse();
 
 export const onAlertTapped = listener => Notifications.addNotificationResponseReceivedListener(response => {
-    Notifications.clearLastNotificationResponse();
+    forgetTappedAlert();
     listener(linkOf(response));
 });

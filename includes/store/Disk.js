@@ -42,11 +42,11 @@ export function entriesOf(data) {
 }
 
 /**
- * Reads everything, or rejects: a failed read must never look like an empty store.
+ * Reads every table `except` the one named, or rejects: a failed read must never look like an empty store.
  * Gives { isNewer } for a later format, otherwise { data, damaged }, where `damaged` lists the [ key, text ] not read whole.
  */
-export async function readDisk() {
-    const keys = (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(PREFIX));
+export async function readDisk({ except } = {}) {
+    const keys = (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(PREFIX) && !(except && addressOf(key)?.table === except));
     const data = { ...EMPTY_DATA, places: {}, trips: {}, commutes: {}, estimates: {} };
     const damaged = [];
 

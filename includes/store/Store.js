@@ -4,12 +4,13 @@ import { entriesOf, readDisk, setAside, writeChanges } from './Disk';
 import { EMPTY_DATA } from './Records';
 import { settled } from './Settle';
 
-/** `status` is 'opening', 'open', 'unreadable' (the read failed) or 'newer' (a later version wrote the data). */
-export const store = createStore(() => ({ status: 'opening', data: EMPTY_DATA, hasDamage: false, saveFailed: false }));
+/** `status` is 'closed', 'glimpsed' (part is read, to show only), 'open', 'unreadable' or 'newer' (a later version wrote the data). */
+export const store = createStore(() => ({ status: 'closed', data: EMPTY_DATA, hasDamage: false, saveFailed: false }));
 
 let saved = new Map();
 let damaged = [];
 let queue = Promise.resolve();
+let waitingSave = null;
 
 function enqueue(work) {
     queue = queue.then(work);
@@ -21,8 +22,9 @@ export const currentData = () => store.getState().data;
 
 export const isStoreOpen = () => store.getState().status === 'open';
 
-/** Resolves to whether everything changed so far is on disk. What failed stays in memory and is tried again. */
-export const save = () => enqueue(async () => {
+async function writeAll() {
+    waitingSave = null;
+
     if (!isStoreOpen()) { return false; }
 
     try {
@@ -35,7 +37,10 @@ export const save = () => enqueue(async () => {
     }
 
     return !store.getState().saveFailed;
-});
+}
+
+/** Resolves to whether everything changed so far is on disk. What failed stays in memory and is tried again. */
+export const save = () => waitingSave ??= enqueue(writeAll);
 
 /** Applies `update` to the data at once, and queues the write. Does nothing unless the store is open. */
 export function change(update = data => data) {
@@ -48,6 +53,15 @@ export function change(update = data => data) {
         save();
     }
 }
+
+/** Reads all but the trip history, which is most of the data and none of the leave-by time. Faults are left for `openStore` to meet. */
+export const glimpseStore = () => enqueue(async () => {
+    if (store.getState().status !== 'closed') { return; }
+
+    const found = await readDisk({ except: 'trips' }).catch(() => null);
+
+    store.setState({ status: 'glimpsed', data: found?.data ?? EMPTY_DATA });
+});
 
 /** Safe to call again, from the app or from background work; resolves to whether the store is open. */
 export const openStore = () => enqueue(async () => {

@@ -43,8 +43,8 @@ export function reconcile({ renew = false } = {}) {
     return queue;
 }
 
-/** Reconciles now and after every change, until the returned function is called. */
-export function followStore() {
+/** Reconciles now, with `firstOptions`, and after every change, until the returned function is called. */
+export function followStore(firstOptions) {
     let timer = null;
 
     function reconcileSoon(options) {
@@ -56,8 +56,7 @@ export function followStore() {
 
     const unsubscribe = store.subscribe(({ data }, before) => data !== before.data && reconcileSoon());
 
-    // After a force-stop, Android still lists the alerts whose alarms it has cancelled.
-    reconcileSoon({ renew: true });
+    reconcileSoon(firstOptions);
 
     return () => {
         unsubscribe();

@@ -4,13 +4,21 @@ import { MODES } from '../rules/Limits';
 import { estimateFrom, failedAnswer, leaveNowFrom } from '../rules/MapsReply';
 import { outlookFor } from '../rules/Outlook';
 import { services } from '../services/Services';
-import { recordEstimate } from '../store/EstimateActions';
-import { currentData } from '../store/Store';
+import { recordEstimates } from '../store/EstimateActions';
+import { currentData, save } from '../store/Store';
 
 // Not a failure: there was nothing to ask.
 const AT_DESTINATION = 'atDestination';
 
 const inFlight = new Map();
+const unrecorded = [];
+
+// Replies that come while the disk is busy go in together, so that many commutes cost few changes.
+async function record(estimate) {
+    unrecorded.push(estimate);
+    await save();
+    recordEstimates(unrecorded.splice(0));
+}
 
 /** Asks about one mode from `origin`, or from where the phone is when that is null. The Editor's preview uses it too. */
 export async function askForTravel({ origin, destination, mode, arriveAt, ...options }) {
@@ -27,8 +35,8 @@ function refreshMode({ commute, origin, destination, question, estimates }, mode
     const key = [ commute.id, question, mode, arriveAt, isBulk ].join('|');
 
     if (!inFlight.has(key)) {
-        inFlight.set(key, askForTravel({ origin, destination, mode, arriveAt, leaveNow, isBulk }).then(answer => {
-            recordEstimate(estimateFrom({ commuteId: commute.id, question, mode, arriveAt, askedAt: answer.askedAt }, answer));
+        inFlight.set(key, askForTravel({ origin, destination, mode, arriveAt, leaveNow, isBulk }).then(async answer => {
+            await record(estimateFrom({ commuteId: commute.id, question, mode, arriveAt, askedAt: answer.askedAt }, answer));
 
             return mode === commute.mode && answer.status === 'error' && answer.reason !== AT_DESTINATION ? answer.reason : null;
         }).finally(() => inFlight.delete(key)));
@@ -67,5 +75,5 @@ export async function refreshCommutes({ ids, allModes = false, inBackground = fa
 
 /** Takes over what the iPhone widget has learned by itself since the app last ran. */
 export async function adoptWidgetReplies() {
-    (await services.widgets.replies()).forEach(recordEstimate);
+    recordEstimates(await services.widgets.replies());
 }

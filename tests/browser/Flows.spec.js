@@ -93,3 +93,14 @@ test.describe('at 320 px', () => {
         });
     }
 });
+
+test('a long list draws only the cards near the screen, also while another screen covers it', async ({ app, page }) => {
+    await app.open('/?sample=100');
+    await app.openDetail();
+    await app.press('Increase Buffer');
+    await expect(app.id('commute-card')).toHaveCount(0);
+    await app.press('Back');
+    await expect(app.id('commute-card').first()).toBeVisible();
+
+    expect(await page.getByTestId('commute-card').count()).toBeLessThan(20);
+});

@@ -1,9 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import App from '../../App';
-import { reopen } from './Core';
+import { closeStore } from './Core';
 
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('expo-font', () => ({ loadAsync: jest.fn(), isLoaded: () => true }));
 
 // There is no layout here, so the list is told that everything fits on screen.
@@ -28,7 +27,7 @@ export async function launch() {
 export async function killAndRelaunch(whileClosed = () => {}) {
     screen.unmount();
     whileClosed();
-    await reopen();
+    await closeStore();
     await launch();
 }
 

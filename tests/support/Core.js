@@ -9,10 +9,14 @@ import { currentData, openStore, save, store } from '../../includes/store/Store'
 import { refreshCommutes } from '../../includes/sync/Refresh';
 import { draft } from './Examples';
 
-/** Forgets all that is in memory, as a kill does, and opens the store from the disk. */
-export async function reopen() {
+/** Forgets all that is in memory, as a kill does. */
+export async function closeStore() {
     await save();
-    store.setState({ status: 'opening', data: EMPTY_DATA, hasDamage: false, saveFailed: false });
+    store.setState({ status: 'closed', data: EMPTY_DATA, hasDamage: false, saveFailed: false });
+}
+
+export async function reopen() {
+    await closeStore();
 
     return openStore();
 }
@@ -44,7 +48,7 @@ export async function startCore({ isPro = false, region, ...overrides } = {}) {
         },
     });
 
-    store.setState({ status: 'opening' });
+    store.setState({ status: 'closed' });
     await reopen();
 
     if (isPro) { await grantPro(); }

@@ -140,7 +140,7 @@ describe('a commute from the current location', () => {
 test('background refresh opens the store itself, and brings widgets and alerts along', async () => {
     await addCommute({ alertEnabled: true });
     await reconcile();
-    store.setState({ status: 'opening' });
+    store.setState({ status: 'closed' });
     world.minutes.drive = 40;
     jest.setSystemTime(at('07:45'));
 

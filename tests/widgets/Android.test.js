@@ -53,7 +53,7 @@ test('own minutes are drawn with their date and no late state, with no screen mo
     const id = await addCommute({ ownTravelMin: 34 });
 
     await reconcile();
-    store.setState({ status: 'opening' });
+    store.setState({ status: 'closed' });
     jest.setSystemTime(at('08:20'));
     await systemEvent('WIDGET_UPDATE');
 

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
 import { useController, useWatch } from 'react-hook-form';
-import { TimePickerModal } from 'react-native-paper-dates';
+// The package's index would also bring in its date pickers and their translations.
+import TimePickerModal from 'react-native-paper-dates/lib/module/Time/TimePickerModal';
 
 import { calendarWords, currentRegion, t } from '../../../includes/locales/Translate';
 import { dateText } from '../../../includes/locales/Wording';
