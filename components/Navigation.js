@@ -26,6 +26,11 @@ const OPTIONS = {
     Upgrade: { presentation: 'transparentModal', animation: 'fade', contentStyle: { backgroundColor: 'transparent' } },
 };
 
+// The two heaviest screens are a tap away from Detail, so they are made ready once it has slid in.
+const AFTER_SLIDE_MS = 500;
+
+const LISTENERS = { Detail: { focus: () => [ SCREENS.Countdown, SCREENS.Editor ].forEach(load => setTimeout(load, AFTER_SLIDE_MS)) } };
+
 function navigationTheme(palette) {
     const { primary, background, text, outline } = palette;
     const base = palette === PALETTES.dark ? DarkTheme : DefaultTheme;
@@ -40,7 +45,9 @@ export default function Navigation({ startsAtHome }) {
     return (
         <NavigationContainer ref={navigation} initialState={{ routes }} theme={navigationTheme(usePalette())} documentTitle={{ enabled: false }}>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
-                {Object.entries(SCREENS).map(([ name, load ]) => <Stack.Screen key={name} name={name} getComponent={load} options={OPTIONS[name]} />)}
+                {Object.entries(SCREENS).map(([ name, load ]) => (
+                    <Stack.Screen key={name} name={name} getComponent={load} options={OPTIONS[name]} listeners={LISTENERS[name]} />
+                ))}
             </Stack.Navigator>
         </NavigationContainer>
     );

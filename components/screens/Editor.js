@@ -5,6 +5,7 @@ import { useController, useWatch } from 'react-hook-form';
 
 import { useCommuteForm } from '../../includes/hooks/useCommuteForm';
 import { useDraftPreview } from '../../includes/hooks/useDraftPreview';
+import { useHasDrawnTop } from '../../includes/hooks/useHasDrawnTop';
 import { useLeaveGuard } from '../../includes/hooks/useLeaveGuard';
 import { useCurrentPoint } from '../../includes/hooks/usePermissions';
 import { t } from '../../includes/locales/Translate';
@@ -29,6 +30,7 @@ export default function Editor({ navigation, route: { params = {} } }) {
     const preview = useDraftPreview(values);
     const here = useCurrentPoint(Boolean(values.origin.isHere));
     const guard = useLeaveGuard(formState.isDirty);
+    const hasDrawnTop = useHasDrawnTop();
     const [ isDeleting, setIsDeleting ] = useState(false);
 
     const name = useController({ control, name: 'name' });
@@ -51,6 +53,21 @@ export default function Editor({ navigation, route: { params = {} } }) {
         return true;
     }, goHome);
 
+    const lowerFields = (
+        <>
+            <ModeField form={form} estimates={preview.estimates} />
+            <Stepper
+                label={t('editor.buffer')}
+                value={values.bufferMin}
+                most={LONGEST_BUFFER_MIN}
+                onChange={minutes => form.setValue('bufferMin', minutes, { shouldDirty: true })}
+            />
+            <DraftPreview {...preview} />
+            <AlertFields control={control} />
+            {params.commuteId && <PillButton look='danger' icon='trash-can-outline' label={t('editor.delete')} onPress={() => setIsDeleting(true)} />}
+        </>
+    );
+
     const footer = (
         <>
             {Object.keys(formState.errors).length > 0 && <AppText kind='label' color='late' centered>{t('form.checkFields')}</AppText>}
@@ -69,16 +86,7 @@ export default function Editor({ navigation, route: { params = {} } }) {
                 <EndField controller={origin} label={t('editor.origin')} otherPoint={values.destination.point} offersPlaces offersHere />
                 <EndField controller={destination} label={t('editor.destination')} otherPoint={values.origin.point ?? here} offersPlaces />
                 <WhenFields form={form} isOver={preview.isOver} />
-                <ModeField form={form} estimates={preview.estimates} />
-                <Stepper
-                    label={t('editor.buffer')}
-                    value={values.bufferMin}
-                    most={LONGEST_BUFFER_MIN}
-                    onChange={minutes => form.setValue('bufferMin', minutes, { shouldDirty: true })}
-                />
-                <DraftPreview {...preview} />
-                <AlertFields control={control} />
-                {params.commuteId && <PillButton look='danger' icon='trash-can-outline' label={t('editor.delete')} onPress={() => setIsDeleting(true)} />}
+                {hasDrawnTop && lowerFields}
             </ScrollColumn>
             <DiscardQuestion guard={guard} />
             {isDeleting && (

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { isLate, pairTexts } from '../../includes/locales/Wording';
+import { pairTexts } from '../../includes/locales/Wording';
+import { isLate } from '../../includes/rules/Outlook';
 import { RADIUS_PX, usePalette } from '../../includes/Theme';
 import AppText from './AppText';
 

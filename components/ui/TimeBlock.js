@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '../../includes/hooks/useLayout';
-import { captionText, isLate, shiftText, summaryText, timeParts } from '../../includes/locales/Wording';
+import { captionText, shiftText, summaryText, timeParts } from '../../includes/locales/Wording';
+import { isLate } from '../../includes/rules/Outlook';
 import AppText from './AppText';
 import Badge from './Badge';
 import BigDigits from './BigDigits';

@@ -1,4 +1,5 @@
-import { clockParts, dateLabel, dayAndTimeLabel, leaveDayLabel, timeBesideLabel, timeLabel } from '../rules/Labels';
+import { clockParts, dateLabel, dayAndTimeLabel, reasonKey, timeBesideLabel, timeLabel, withLeaveDay } from '../rules/Labels';
+import { isLate } from '../rules/Outlook';
 import { clockTimeOf, wholeMinutes } from '../rules/Time';
 import { expectedArrival, isCounted } from '../rules/Trips';
 import { TRIPS_NEEDED } from '../rules/TypicalRange';
@@ -20,18 +21,14 @@ export const minutesText = minutes => t('unit.minutes', { minutes });
 
 const spanText = minutes => (minutes < 60 ? minutesText(minutes) : t('unit.hours', { hours: Math.floor(minutes / 60), minutes: minutes % 60 }));
 
-export const reasonText = ({ reason, mode }) => t(`reasons.${reason === 'noRoute' ? mode : reason}`);
-
-export const isLate = ({ phase }) => phase === 'late' || phase === 'unlikely';
+export const reasonText = estimate => t(`reasons.${reasonKey(estimate)}`);
 
 export const phaseText = ({ phase, minutesLate, arriveAt }) => t(`phase.${phase}`, { minutes: minutesLate, time: timeText(arriveAt) });
 
-const withLeaveDay = (text, outlook, now) => [ leaveDayLabel(outlook, now, calendarWords()), text ].filter(Boolean).join(' · ');
-
-export const leaveByText = (outlook, now) => withLeaveDay(t('phase.ahead'), outlook, now);
+export const leaveByText = (outlook, now) => withLeaveDay(t('phase.ahead'), outlook, now, calendarWords());
 
 export const captionText = (outlook, now) => (
-    withLeaveDay(outlook.isForecast ? t('card.forecast', { caption: phaseText(outlook) }) : phaseText(outlook), outlook, now)
+    withLeaveDay(outlook.isForecast ? t('card.forecast', { caption: phaseText(outlook) }) : phaseText(outlook), outlook, now, calendarWords())
 );
 
 /** A stale estimate is not counted down to. */
@@ -55,6 +52,14 @@ export const pairTexts = (outlook, now) => ({
     buffer: bufferText(outlook),
     noBuffer: t('pair.noBuffer', { time: timeBesideLabel(outlook.leaveNoBuffer, outlook.leaveBy, now, calendarWords()) }),
 });
+
+/** The line that qualifies leave-by away from the app: in an alert, or on the Lock Screen. */
+export function smallPrint(outlook, now) {
+    const { freshness, computedAt } = outlook;
+    const age = freshness === 'own' ? t('alert.own') : t(freshness === 'stale' ? 'alert.stale' : 'freshness.computed', { time: whenText(computedAt, now) });
+
+    return `${pairTexts(outlook, now).noBuffer} · ${age}`;
+}
 
 export const travelText = ({ travelMin, mode }) => t(`travel.${mode}`, { minutes: travelMin });
 

@@ -1,3 +1,4 @@
+import { isLate } from './Outlook.js';
 import { MINUTE_MS, SECOND_MS, twoDigits } from './Time.js';
 
 const HURRY_MS = 2 * MINUTE_MS;
@@ -21,10 +22,10 @@ export function countdownDigits(leaveBy, now) {
     return durationDigits(Math.ceil((leaveBy - now) / SECOND_MS) * SECOND_MS);
 }
 
-export function countdownTone({ phase, leaveBy }, now) {
-    if (phase === 'late' || phase === 'unlikely') { return 'late'; }
+export function countdownTone(outlook, now) {
+    if (isLate(outlook)) { return 'late'; }
 
-    return leaveBy - now <= HURRY_MS ? 'hurry' : 'calm';
+    return outlook.leaveBy - now <= HURRY_MS ? 'hurry' : 'calm';
 }
 
 export const keepsScreenAwake = ({ leaveBy, phase }, now) => leaveBy !== null && phase !== 'unlikely' && leaveBy - now <= AWAKE_WITHIN_MS;

@@ -47,7 +47,12 @@ export function timeBesideLabel(instant, anchor, now, calendar) {
     return calendarDaysBetween(anchor, instant) === 0 ? time : `${dayLabel(instant, now, calendar) || calendar.today} ${time}`;
 }
 
-/** The day of leave-by. Today is named only when the no-buffer time falls on another day. */
-export const leaveDayLabel = ({ leaveBy, leaveNoBuffer }, now, calendar) => (
-    dayLabel(leaveBy, now, calendar) || (calendarDaysBetween(leaveBy, leaveNoBuffer) === 0 ? '' : calendar.today)
-);
+/** `caption` behind the day of leave-by. Today is named only when the no-buffer time falls on another day. */
+export function withLeaveDay(caption, { leaveBy, leaveNoBuffer }, now, calendar) {
+    const day = dayLabel(leaveBy, now, calendar) || (calendarDaysBetween(leaveBy, leaveNoBuffer) === 0 ? '' : calendar.today);
+
+    return day ? `${day} · ${caption}` : caption;
+}
+
+/** The key of an estimate's reason among the words: "no route" is worded for each mode. */
+export const reasonKey = ({ reason, mode }) => (reason === 'noRoute' ? mode : reason);

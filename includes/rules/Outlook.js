@@ -19,6 +19,8 @@ function freshnessOf(estimate, arriveAt, now) {
     return ageMs > LIVE_FOR_MS ? 'aging' : 'live';
 }
 
+export const isLate = ({ phase }) => phase === 'late' || phase === 'unlikely';
+
 function phaseOf(leaveBy, leaveNoBuffer, now) {
     if (leaveBy === null || now < leaveBy) { return 'ahead'; }
     if (now < leaveBy + MINUTE_MS) { return 'now'; }
@@ -42,7 +44,7 @@ export function outlookFor({ commute, estimate, now, arriveAt: pinnedArrival }) 
     const leaveNoBuffer = travelMin === null || arriveAt === null ? null : arriveAt - Math.floor(travelMin) * MINUTE_MS;
     const leaveBy = leaveNoBuffer === null ? null : leaveNoBuffer - commute.bufferMin * MINUTE_MS;
     const phase = openArrival === null ? 'done' : phaseOf(leaveBy, leaveNoBuffer, now);
-    const minutesLate = phase === 'late' || phase === 'unlikely' ? wholeMinutes(now - leaveBy) : 0;
+    const minutesLate = isLate({ phase }) ? wholeMinutes(now - leaveBy) : 0;
 
     const freshness = isOwn ? 'own' : answer && freshnessOf(answer, arriveAt, now);
     const hasRecentShift = freshness !== 'stale' && answer?.shiftedAt && now - Date.parse(answer.shiftedAt) <= SHIFT_SHOWN_FOR_MS;

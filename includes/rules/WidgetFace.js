@@ -1,6 +1,6 @@
 import { mergeEstimate } from './Estimates.js';
 import { standingOf } from './Journey.js';
-import { clockParts, dayAndTimeLabel, fillSlots, leaveDayLabel, timeBesideLabel, timeLabel } from './Labels.js';
+import { clockParts, dayAndTimeLabel, fillSlots, reasonKey, timeBesideLabel, timeLabel, withLeaveDay } from './Labels.js';
 import { commuteLink, HOME_LINK, UPGRADE_LINK } from './Links.js';
 import { estimateFrom, readMapsReply } from './MapsReply.js';
 import { LIVE_FOR_MS, outlookFor, STALE_AFTER_MS } from './Outlook.js';
@@ -39,13 +39,14 @@ function timesOf(outlook, words, today) {
 
     return {
         ...pair,
-        caption: phase === 'now' ? words.leaveNow : [ leaveDayLabel(outlook, today, calendar), words.leaveBy ].filter(Boolean).join(' · '),
+        caption: phase === 'now' ? words.leaveNow : withLeaveDay(words.leaveBy, outlook, today, calendar),
         time: clockParts(clockTimeOf(leaveBy), calendar),
     };
 }
 
 function commuteFace({ item, replies = [], words }, now, today) {
-    const outlook = outlookFor({ commute: item.commute, estimate: newestEstimate(item, replies, now), now });
+    const estimate = newestEstimate(item, replies, now);
+    const outlook = outlookFor({ commute: item.commute, estimate, now });
     const standing = standingOf({ missing: item.missing, isTravelling: now < item.travel?.until }, outlook);
 
     if (standing === 'onTheWay') {
@@ -58,11 +59,7 @@ function commuteFace({ item, replies = [], words }, now, today) {
     // Dated, because a stale face is never redrawn and "07:42" alone would later read as today's.
     if (outlook.freshness === 'stale') { return { message: words.stale, computed: badgeOf(outlook, words, null).computed }; }
 
-    if (standing === 'noRoute') {
-        const { reason } = newestEstimate(item, replies, now);
-
-        return { ...badgeOf(outlook, words, today), message: words.reasons[reason === 'noRoute' ? outlook.mode : reason] };
-    }
+    if (standing === 'noRoute') { return { ...badgeOf(outlook, words, today), message: words.reasons[reasonKey(estimate)] }; }
 
     return { ...badgeOf(outlook, words, today), ...timesOf(outlook, words, today) };
 }

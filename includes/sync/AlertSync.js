@@ -1,24 +1,16 @@
-import { calendarWords, t } from '../locales/Translate';
+import { t } from '../locales/Translate';
+import { smallPrint, timeText } from '../locales/Wording';
 import { planAlerts } from '../rules/Alerts';
-import { dayAndTimeLabel, timeBesideLabel, timeLabel } from '../rules/Labels';
 import { commuteLink } from '../rules/Links';
+import { isLate } from '../rules/Outlook';
 import { services } from '../services/Services';
 import { storeAlertLog } from '../store/SettingsActions';
 import { currentData, save } from '../store/Store';
 
 /** The text is fixed when scheduled, so it is written as of the moment it fires. */
 function notificationFor({ id, commute, fireAt, outlook }) {
-    const calendar = calendarWords();
-    const { leaveBy, leaveNoBuffer, phase, freshness, computedAt } = outlook;
-
-    const title = t(phase === 'late' || phase === 'unlikely' ? 'alert.late' : 'alert.title', { time: timeLabel(leaveBy, calendar) });
-    const body = [
-        commute.name,
-        t('pair.noBuffer', { time: timeBesideLabel(leaveNoBuffer, leaveBy, fireAt, calendar) }),
-        freshness === 'own'
-            ? t('alert.own')
-            : t(freshness === 'stale' ? 'alert.stale' : 'freshness.computed', { time: dayAndTimeLabel(computedAt, fireAt, calendar) }),
-    ].join(' · ');
+    const title = t(isLate(outlook) ? 'alert.late' : 'alert.title', { time: timeText(outlook.leaveBy) });
+    const body = `${commute.name} · ${smallPrint(outlook, fireAt)}`;
 
     return { id, title, body, fireAt, link: commuteLink(commute.id), stamp: [ fireAt, title, body ].join('|') };
 }

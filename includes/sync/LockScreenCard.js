@@ -1,6 +1,6 @@
-import { calendarWords, t } from '../locales/Translate';
+import { t } from '../locales/Translate';
+import { smallPrint, timeText } from '../locales/Wording';
 import { endOfOccurrence } from '../rules/Arrivals';
-import { dayAndTimeLabel, timeBesideLabel, timeLabel } from '../rules/Labels';
 import { COUNTDOWN_LINK } from '../rules/Links';
 import { STALE_AFTER_MS } from '../rules/Outlook';
 import { allows } from '../rules/Tier';
@@ -13,8 +13,8 @@ export function lockScreenCard(data, now) {
     if (trip?.state !== 'counting' || !allows(data, 'lockScreen')) { return null; }
 
     const commute = data.commutes[trip.commuteId];
-    const calendar = calendarWords();
-    const { leaveBy, leaveNoBuffer, arriveAt, freshness, computedAt } = tripOutlook(trip, commute, now);
+    const outlook = tripOutlook(trip, commute, now);
+    const { leaveBy, arriveAt, freshness, computedAt } = outlook;
     const card = { title: commute.name, link: COUNTDOWN_LINK, staleText: t('widget.stale'), endsAt: endOfOccurrence(arriveAt) };
 
     if (leaveBy === null || freshness === 'stale') { return { ...card, isStale: true }; }
@@ -27,10 +27,7 @@ export function lockScreenCard(data, now) {
         // The system's timer crashes on a range that runs backwards.
         startedAt: Math.min(Date.parse(trip.startedAt), leaveBy),
         leaveBy,
-        headline: t('alert.title', { time: timeLabel(leaveBy, calendar) }),
-        detail: [
-            t('pair.noBuffer', { time: timeBesideLabel(leaveNoBuffer, leaveBy, now, calendar) }),
-            freshness === 'own' ? t('alert.own') : t('freshness.computed', { time: dayAndTimeLabel(computedAt, now, calendar) }),
-        ].join(' · '),
+        headline: t('alert.title', { time: timeText(leaveBy) }),
+        detail: smallPrint(outlook, now),
     };
 }

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { t } from '../../../includes/locales/Translate';
-import { isLate, pairTexts, timeText, travelText } from '../../../includes/locales/Wording';
+import { pairTexts, timeText, travelText } from '../../../includes/locales/Wording';
 import { journeyBarFor } from '../../../includes/rules/JourneyBar';
+import { isLate } from '../../../includes/rules/Outlook';
 import { usePalette } from '../../../includes/Theme';
 import AppText from '../../ui/AppText';
 import Card from '../../ui/Card';

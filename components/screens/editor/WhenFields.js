@@ -1,24 +1,25 @@
 import { useState } from 'react';
 
 import { useController, useWatch } from 'react-hook-form';
-// The package's index would also bring in its date pickers and their translations.
-import TimePickerModal from 'react-native-paper-dates/lib/module/Time/TimePickerModal';
 
+import { useHasDrawnTop } from '../../../includes/hooks/useHasDrawnTop';
 import { calendarWords, currentRegion, t } from '../../../includes/locales/Translate';
 import { dateText } from '../../../includes/locales/Wording';
 import { oneOffArrival } from '../../../includes/rules/Arrivals';
-import { clockTimeFromDial, dialFromClockTime, parseClockTime } from '../../../includes/rules/ClockTime';
+import { parseClockTime } from '../../../includes/rules/ClockTime';
 import { clockTimeLabel } from '../../../includes/rules/Labels';
 import { IconButton, PillButton } from '../../ui/Buttons';
 import Choices from '../../ui/Choices';
 import { Field, TextField } from '../../ui/Field';
 import Row from '../../ui/Row';
+import { ClockDial } from './ClockDial';
 
 const MONDAY_FIRST = [ 1, 2, 3, 4, 5, 6, 0 ];
 
 function ArrivalField({ control }) {
     const controller = useController({ control, name: 'arrivalTime' });
     const [ isPicking, setIsPicking ] = useState(false);
+    const hasDrawnTop = useHasDrawnTop();
 
     const clockTime = parseClockTime(controller.field.value);
     const show = time => controller.field.onChange(clockTimeLabel(time, calendarWords()));
@@ -34,21 +35,8 @@ function ArrivalField({ control }) {
                 onBlur={() => clockTime && show(clockTime)}
                 end={<IconButton label={t('editor.pickTime')} icon='clock-outline' onPress={() => setIsPicking(true)} />}
             />
-            {isPicking && (
-                <TimePickerModal
-                    visible
-                    {...dialFromClockTime(clockTime ?? '09:00')}
-                    locale={currentRegion().language}
-                    use24HourClock={!calendarWords().hour12}
-                    label={t('editor.arrival')}
-                    cancelLabel={t('common.cancel')}
-                    confirmLabel={t('common.ok')}
-                    onDismiss={() => setIsPicking(false)}
-                    onConfirm={dial => {
-                        setIsPicking(false);
-                        show(clockTimeFromDial(dial));
-                    }}
-                />
+            {hasDrawnTop && (
+                <ClockDial isOpen={isPicking} label={t('editor.arrival')} clockTime={clockTime ?? '09:00'} onPick={show} onClose={() => setIsPicking(false)} />
             )}
         </>
     );

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { cardSentence, isLate, toGoText } from '../../../includes/locales/Wording';
+import { cardSentence, toGoText } from '../../../includes/locales/Wording';
+import { isLate } from '../../../includes/rules/Outlook';
 import AppText from '../../ui/AppText';
 import Card from '../../ui/Card';
 import Icon, { MODE_ICONS } from '../../ui/Icon';
