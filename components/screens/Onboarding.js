@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
     column: { flexGrow: 1, justifyContent: 'center', gap: 16, paddingTop: 24 },
     example: { gap: 2 },
     meaning: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12, rowGap: 4 },
-    badge: { minWidth: 104 },
-    words: { flexGrow: 1, flexBasis: 160 },
+    badge: { minWidth: 126 },
+    words: { flexGrow: 1, flexBasis: 140 },
 });

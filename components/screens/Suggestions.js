@@ -24,8 +24,8 @@ const SuggestionCard = ({ suggestion, now, onAccept }) => (
             <AppText color='muted'>{suggestion.locationText}</AppText>
         </View>
         <View style={styles.answers}>
-            <PillButton look='plain' label={t('calendar.dismiss')} onPress={() => decideSuggestion(suggestion, 'dismissed')} />
-            <PillButton look='tonal' icon='check' label={t('calendar.accept')} onPress={onAccept} />
+            <PillButton look='plain' label={t('calendar.dismiss')} onPress={() => decideSuggestion(suggestion, 'dismissed')} style={styles.answer} />
+            <PillButton look='tonal' icon='check' label={t('calendar.accept')} onPress={onAccept} style={styles.answer} />
         </View>
     </Card>
 );
@@ -62,5 +62,6 @@ export default function Suggestions({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-    answers: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8 },
+    answers: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+    answer: { flexGrow: 1, paddingHorizontal: 12 },
 });

@@ -25,6 +25,6 @@ export default function BufferPair({ outlook, now }) {
 
 const styles = StyleSheet.create({
     pair: { flexDirection: 'row', flexWrap: 'wrap', gap: 2, overflow: 'hidden', borderRadius: RADIUS_PX.row - 4 },
-    half: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', paddingHorizontal: 8, paddingVertical: 10 },
+    half: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', paddingHorizontal: 6, paddingVertical: 10 },
     time: { fontVariant: [ 'tabular-nums' ] },
 });

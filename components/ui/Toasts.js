@@ -1,16 +1,26 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { useLayout } from '../../includes/hooks/useLayout';
+import { RADIUS_PX, usePalette } from '../../includes/Theme';
 import Row from './Row';
 
 // Clear of a screen's main button.
 const ABOVE_FOOTER_PX = 88;
 
 function ToastNotice({ text1, text2 }) {
-    return <View role='alert' style={useLayout().column}><Row tone='aging' icon='alert-circle-outline' title={text1} detail={text2} /></View>;
+    const { column } = useLayout();
+    const { tones } = usePalette();
+
+    return (
+        <View role='alert' style={column}>
+            <View style={[ styles.edge, { borderColor: tones.aging.text } ]}>
+                <Row tone='aging' icon='alert-circle-outline' title={text1} detail={text2} />
+            </View>
+        </View>
+    );
 }
 
 // The library keeps the last toast mounted off screen, where a screen reader would still find it.
@@ -19,3 +29,7 @@ const TYPES = { notice: props => props.isVisible && <ToastNotice {...props} />, 
 export default function Toasts() {
     return <Toast config={TYPES} position='bottom' bottomOffset={useSafeAreaInsets().bottom + ABOVE_FOOTER_PX} />;
 }
+
+const styles = StyleSheet.create({
+    edge: { borderWidth: 1, borderRadius: RADIUS_PX.row + 1 },
+});

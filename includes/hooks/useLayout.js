@@ -7,11 +7,12 @@ const NARROW_PX = 360;
 
 /** The one responsive hook: a single column, capped on tablets, with tighter gutters on the smallest phones. */
 export function useLayout() {
-    const { width, height } = useWindowDimensions();
+    const { width, height, fontScale } = useWindowDimensions();
     const gutter = width < NARROW_PX ? 16 : GUTTER_PX;
 
     return {
         height,
+        fontScale,
         isLandscape: width > height && height < 600,
         columnPx: Math.min(width, WIDEST_COLUMN_PX) - 2 * gutter,
         column: { width: '100%', maxWidth: WIDEST_COLUMN_PX, alignSelf: 'center', paddingHorizontal: gutter },

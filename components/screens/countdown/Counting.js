@@ -17,6 +17,9 @@ import { ScrollColumn } from '../../ui/ScreenFrame';
 import { shiftLook } from '../../ui/TimeBlock';
 import RingStage from './RingStage';
 
+// Large already; growing it in full would push the badge off the screen.
+const HEADLINE = { kind: 'headline', maxFontSizeMultiplier: 1.3 };
+
 function StayAwake() {
     useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
@@ -43,7 +46,7 @@ export default function Counting({ trip, outlook, now }) {
     const tone = countdownTone(outlook, now);
     const shift = shiftText(outlook);
     const isAhead = outlook.phase === 'ahead';
-    const leaveByLook = { kind: isAhead ? 'headline' : 'strong', color: outlook.freshness === 'stale' ? 'muted' : 'text' };
+    const leaveByLook = { kind: 'strong', color: outlook.freshness === 'stale' ? 'muted' : 'text', ...isAhead && HEADLINE };
 
     return (
         <RingStage
@@ -55,7 +58,7 @@ export default function Counting({ trip, outlook, now }) {
             spoken={spokenCountdown(outlook)}
         >
             {keepsScreenAwake(outlook, now) && <StayAwake />}
-            {!isAhead && <AppText kind='headline' color={tone} centered>{phaseText(outlook)}</AppText>}
+            {!isAhead && <AppText {...HEADLINE} color={tone} centered>{phaseText(outlook)}</AppText>}
             <AppText {...leaveByLook} centered>
                 {`${leaveByText(outlook, now)} `}
                 <AppText testID='leave-by' {...leaveByLook}>{timeText(outlook.leaveBy)}</AppText>

@@ -30,7 +30,7 @@ export default function PickerRow({ label, group, values, value, onChange }) {
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: 16, paddingVertical: 4, borderRadius: RADIUS_PX.row },
-    label: { flexGrow: 1, paddingVertical: 6, paddingRight: 8 },
-    picker: { minWidth: 150, maxWidth: '100%', minHeight: TARGET_PX, borderWidth: 0, fontFamily: FONTS.regular, fontSize: 16 },
+    label: { flexGrow: 100, paddingVertical: 6, paddingRight: 8 },
+    picker: { flexGrow: 1, minWidth: 150, maxWidth: '100%', minHeight: TARGET_PX, borderWidth: 0, fontFamily: FONTS.regular, fontSize: 16 },
     wheel: { height: 110, fontSize: 16 },
 });
