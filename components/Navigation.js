@@ -31,7 +31,7 @@ const AFTER_SLIDE_MS = 500;
 
 const LISTENERS = { Detail: { focus: () => [ SCREENS.Countdown, SCREENS.Editor ].forEach(load => setTimeout(load, AFTER_SLIDE_MS)) } };
 
-function navigationTheme(palette) {
+function stackLook(palette) {
     const { primary, background, text, outline } = palette;
     const base = palette === PALETTES.dark ? DarkTheme : DefaultTheme;
 
@@ -43,7 +43,7 @@ export default function Navigation({ startsAtHome }) {
     const routes = useLinks(navigation, startsAtHome);
 
     return (
-        <NavigationContainer ref={navigation} initialState={{ routes }} theme={navigationTheme(usePalette())} documentTitle={{ enabled: false }}>
+        <NavigationContainer ref={navigation} initialState={{ routes }} theme={stackLook(usePalette())} documentTitle={{ enabled: false }}>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
                 {Object.entries(SCREENS).map(([ name, load ]) => (
                     <Stack.Screen key={name} name={name} getComponent={load} options={OPTIONS[name]} listeners={LISTENERS[name]} />

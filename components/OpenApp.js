@@ -5,7 +5,7 @@ import { PaperProvider } from 'react-native-paper';
 
 import { createQueryClient } from '../includes/hooks/Queries';
 import { useUpkeep } from '../includes/hooks/useUpkeep';
-import { paperTheme } from '../includes/PaperTheme';
+import { paperLook } from '../includes/PaperLook';
 import { usePalette } from '../includes/Theme';
 import Navigation from './Navigation';
 import { Glyph } from './ui/Icon';
@@ -23,7 +23,7 @@ function Upkeep() {
 export default function OpenApp({ startsAtHome }) {
     const [ queryClient ] = useState(createQueryClient);
     const palette = usePalette();
-    const theme = useMemo(() => paperTheme(palette), [ palette ]);
+    const theme = useMemo(() => paperLook(palette), [ palette ]);
 
     return (
         <QueryClientProvider client={queryClient}>

@@ -28,7 +28,7 @@ export function dateLabel(instant, calendar) {
 }
 
 /** '' for today. With `now` null the label is a date, which stays true however late it is read. */
-export function dayLabel(instant, now, calendar) {
+function dayLabel(instant, now, calendar) {
     if (now === null) { return dateLabel(instant, calendar); }
 
     const days = calendarDaysBetween(now, instant);

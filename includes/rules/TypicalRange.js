@@ -1,5 +1,5 @@
 export const TRIPS_NEEDED = 5;
-export const SHORTEST_TRIP_MIN = 1;
+const SHORTEST_TRIP_MIN = 1;
 export const LONGEST_TRIP_MIN = 240;
 
 const TRIPS_USED = 30;

@@ -5,7 +5,7 @@ import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/style
 import { PALETTES } from './Palette';
 import { FONTS } from './Theme';
 
-export function paperTheme(palette) {
+export function paperLook(palette) {
     const { background, surface, fill, outline, text, muted, primary, onPrimary, scrim, tones } = palette;
     const material = palette === PALETTES.dark ? MD3DarkTheme : MD3LightTheme;
 
