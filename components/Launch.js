@@ -1,7 +1,5 @@
 import { useEffect, useState } from 'react';
 
-import * as SplashScreen from 'expo-splash-screen';
-
 import { useOpening } from '../includes/hooks/useOpening';
 import Glance from './screens/Glance';
 import Trouble from './screens/Trouble';
@@ -21,17 +19,12 @@ function useLaterCode(isWanted) {
     return loaded;
 }
 
-/** Starts the app in two steps: the next leave-by time first, then all that takes longer to read and to run. */
+/** Starts the app in two steps: the next leave-by time, then all that takes longer. Whichever screen is drawn first hides the splash. */
 export default function Launch({ isRecovery }) {
     const { status, hasDrawn, retry } = useOpening();
     const { OpenApp } = useLaterCode(hasDrawn && status === 'open');
-    const hasTrouble = status === 'unreadable' || status === 'newer';
 
-    useEffect(() => {
-        if (hasTrouble || OpenApp) { SplashScreen.hide(); }
-    }, [ hasTrouble, OpenApp ]);
-
-    if (hasTrouble) { return <Trouble kind={status} onRetry={status === 'unreadable' ? retry : undefined} />; }
+    if (status === 'unreadable' || status === 'newer') { return <Trouble kind={status} onRetry={status === 'unreadable' ? retry : undefined} />; }
 
     return OpenApp ? <OpenApp startsAtHome={isRecovery} /> : !isRecovery && <Glance />;
 }

@@ -1,6 +1,7 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
 import { PaperProvider } from 'react-native-paper';
 
 import { createQueryClient } from '../includes/hooks/Queries';
@@ -24,6 +25,8 @@ export default function OpenApp({ startsAtHome }) {
     const [ queryClient ] = useState(createQueryClient);
     const palette = usePalette();
     const theme = useMemo(() => paperLook(palette), [ palette ]);
+
+    useEffect(() => { SplashScreen.hide(); }, []);
 
     return (
         <QueryClientProvider client={queryClient}>

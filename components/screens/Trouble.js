@@ -1,4 +1,7 @@
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
+
+import * as SplashScreen from 'expo-splash-screen';
 
 import { t } from '../../includes/locales/Translate';
 import Notice from '../ui/Notice';
@@ -6,6 +9,8 @@ import ScreenFrame, { ScrollColumn } from '../ui/ScreenFrame';
 
 /** In place of the app when it cannot go on: `kind` is 'unreadable', 'newer' or 'crashed'. */
 export default function Trouble({ kind, onRetry }) {
+    useEffect(() => { SplashScreen.hide(); }, []);
+
     return (
         <ScreenFrame>
             <ScrollColumn style={styles.column}>

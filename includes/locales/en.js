@@ -138,6 +138,8 @@ export default {
         arrival: 'Arrival time',
         arrivalExample: 'For example %{time}',
         pickTime: 'Pick a time',
+        hour: 'Hour',
+        minute: 'Minute',
         days: 'Days',
         oneOff: 'Once, on',
         oneOffOver: 'This time has passed.',

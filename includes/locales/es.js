@@ -138,6 +138,8 @@ export default {
         arrival: 'Hora de llegada',
         arrivalExample: 'Por ejemplo, %{time}',
         pickTime: 'Elegir la hora',
+        hour: 'Hora',
+        minute: 'Minuto',
         days: 'Días',
         oneOff: 'Una sola vez, el',
         oneOffOver: 'Esa hora ya pasó.',

@@ -1,3 +1,4 @@
+import { services } from '../services/Services';
 import { openStore, save } from '../store/Store';
 import { followStore, reconcile } from './Reconcile';
 import { adoptWidgetReplies, refreshCommutes } from './Refresh';
@@ -12,7 +13,8 @@ export async function refreshInBackground() {
     try {
         await adoptWidgetReplies();
 
-        const failures = await refreshCommutes({ inBackground: true });
+        // Google refunds a purchase that goes through while the app is closed, unless it is acknowledged within three days.
+        const [ failures ] = await Promise.all([ refreshCommutes({ inBackground: true }), services.purchases.isOwned() ]);
 
         return [ await reconcile(), await save(), failures.length === 0 ].every(Boolean);
     } finally {

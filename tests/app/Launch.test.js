@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 
 import App from '../../App';
+import * as Wording from '../../includes/locales/Wording';
 import { commuteLink } from '../../includes/rules/Links';
 import { setBuffer } from '../../includes/store/CommuteActions';
 import { currentData, save } from '../../includes/store/Store';
@@ -20,9 +21,10 @@ let drawFrame;
 /** Starts the app from the disk and holds it at its first frame. */
 async function firstFrame() {
     await closeStore();
-    jest.spyOn(global, 'requestAnimationFrame').mockImplementationOnce(callback => { drawFrame = callback; });
+    jest.spyOn(global, 'requestAnimationFrame').mockImplementation(callback => { drawFrame = callback; });
     render(<App />);
     await pass();
+    requestAnimationFrame.mockRestore();
 }
 
 async function restOfLaunch() {
@@ -84,5 +86,22 @@ test.each([
     await restOfLaunch();
 
     expect(screen.getByText(button)).toBeOnTheScreen();
+    expect(SplashScreen.hide).toHaveBeenCalled();
+});
+
+test.each([
+    [ 'the first card', () => {}, () => {} ],
+    [ 'the countdown', () => startDeparture(workId), restOfLaunch ],
+])('a crash in %s is not left under the splash', async (_, arrange, goOn) => {
+    const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const broken = jest.spyOn(Wording, 'summaryText').mockImplementation(() => { throw new Error('A bug'); });
+
+    arrange();
+    await firstFrame();
+    await goOn();
+    broken.mockRestore();
+    quiet.mockRestore();
+
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
     expect(SplashScreen.hide).toHaveBeenCalled();
 });

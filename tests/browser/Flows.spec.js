@@ -104,3 +104,16 @@ test('a long list draws only the cards near the screen, also while another scree
 
     expect(await page.getByTestId('commute-card').count()).toBeLessThan(20);
 });
+
+test.describe('in Spanish', () => {
+    test.use({ locale: 'es-MX' });
+
+    test('the time picker\'s typed fields are labelled in Spanish', async ({ app }) => {
+        await app.open('/');
+        await app.press('Añadir el primer trayecto');
+        await app.press('Elegir la hora');
+        await app.press('toggle keyboard');
+
+        await expect(app.text('Minuto')).toBeVisible();
+    });
+});

@@ -149,6 +149,33 @@ test('background refresh opens the store itself, and brings widgets and alerts a
     expect([ ...world.pendingAlerts.values() ].map(({ fireAt }) => fireAt)).toContain(at('08:00'));
 });
 
+test('background refresh picks up a purchase, and leaves unchanged alerts alone', async () => {
+    await addCommute({ alertEnabled: true });
+    await reconcile();
+
+    const isOwned = jest.spyOn(services.purchases, 'isOwned').mockImplementation(() => new Promise(resolve => setTimeout(resolve, 1000, true)));
+    const schedule = jest.spyOn(services.alerts, 'schedule');
+    const task = refreshInBackground();
+
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(await task).toBe(true);
+    expect(isOwned).toHaveBeenCalledTimes(1);
+    expect(schedule).not.toHaveBeenCalled();
+});
+
+test('replies that come together are stored in a few changes, and none is lost', async () => {
+    const ids = Array.from({ length: 25 }, () => saveCommute(draft()).id);
+    const changes = new Set();
+    const stopWatching = store.subscribe(({ data }) => changes.add(data));
+
+    await refreshCommutes();
+    stopWatching();
+
+    expect(ids.map(id => reading(id).outlook.leaveBy)).toEqual(ids.map(() => at('08:16')));
+    expect(changes.size).toBeLessThan(5);
+});
+
 test('a surface is written only when its content differs, and one that fails holds up no other', async () => {
     const id = await addCommute({ alertEnabled: true });
     const show = jest.spyOn(services.widgets, 'show');

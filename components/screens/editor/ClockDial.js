@@ -1,8 +1,11 @@
 // The package's index would also bring in its date pickers and their translations.
 import TimePickerModal from 'react-native-paper-dates/lib/module/Time/TimePickerModal';
+import { registerTranslation } from 'react-native-paper-dates/lib/module/translations/utils';
 
 import { calendarWords, currentRegion, t } from '../../../includes/locales/Translate';
 import { clockTimeFromDial, dialFromClockTime } from '../../../includes/rules/ClockTime';
+
+registerTranslation(currentRegion().language, () => ({ hour: t('editor.hour'), minute: t('editor.minute') }));
 
 /** A named export, which Metro runs on first use: the Editor's first frame is then drawn without the picker's code. */
 export const ClockDial = ({ isOpen, label, clockTime, onPick, onClose }) => isOpen && (
