@@ -17,7 +17,7 @@ import { createPurchases } from './includes/services/Purchases';
 import { createRouting } from './includes/services/Routing';
 import { installServices } from './includes/services/Services';
 import { grantPro } from './includes/store/SettingsActions';
-import { glimpseStore, openStore, save } from './includes/store/Store';
+import { openStore, save } from './includes/store/Store';
 import { refreshInBackground } from './includes/sync/Background';
 
 const REFRESH_TASK = 'leave-by-refresh';
@@ -60,7 +60,6 @@ export function setUp() {
 
     registerBackgroundRefresh();
     restartWhenRegionChanges(region);
-    glimpseStore();
 
     return {};
 }

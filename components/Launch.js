@@ -19,7 +19,7 @@ function useLaterCode(isWanted) {
     return loaded;
 }
 
-/** Starts the app in two steps: the next leave-by time, then all that takes longer. Whichever screen is drawn first hides the splash. */
+/** Starts the app in two steps: the next leave-by time, then all that takes longer. */
 export default function Launch({ isRecovery }) {
     const { status, hasDrawn, retry } = useOpening();
     const { OpenApp } = useLaterCode(hasDrawn && status === 'open');

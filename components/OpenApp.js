@@ -1,10 +1,10 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { QueryClientProvider } from '@tanstack/react-query';
-import * as SplashScreen from 'expo-splash-screen';
 import { PaperProvider } from 'react-native-paper';
 
 import { createQueryClient } from '../includes/hooks/Queries';
+import { useHidesSplash } from '../includes/hooks/useHidesSplash';
 import { useUpkeep } from '../includes/hooks/useUpkeep';
 import { paperLook } from '../includes/PaperLook';
 import { usePalette } from '../includes/Theme';
@@ -26,7 +26,7 @@ export default function OpenApp({ startsAtHome }) {
     const palette = usePalette();
     const theme = useMemo(() => paperLook(palette), [ palette ]);
 
-    useEffect(() => { SplashScreen.hide(); }, []);
+    useHidesSplash();
 
     return (
         <QueryClientProvider client={queryClient}>

@@ -1,8 +1,6 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import * as SplashScreen from 'expo-splash-screen';
-
+import { useHidesSplash } from '../../includes/hooks/useHidesSplash';
 import { useJourney, useReading } from '../../includes/hooks/useJourney';
 import { useLayout } from '../../includes/hooks/useLayout';
 import { useFirstCommuteId } from '../../includes/hooks/useOpening';
@@ -14,7 +12,7 @@ import JourneyCard from './home/JourneyCard';
 function FirstCard({ journey }) {
     const reading = useReading(journey);
 
-    useEffect(() => { SplashScreen.hide(); }, []);
+    useHidesSplash();
 
     return (
         <View style={styles.untouchable}>

@@ -1,15 +1,13 @@
-import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
-import * as SplashScreen from 'expo-splash-screen';
-
+import { useHidesSplash } from '../../includes/hooks/useHidesSplash';
 import { t } from '../../includes/locales/Translate';
 import Notice from '../ui/Notice';
 import ScreenFrame, { ScrollColumn } from '../ui/ScreenFrame';
 
 /** In place of the app when it cannot go on: `kind` is 'unreadable', 'newer' or 'crashed'. */
 export default function Trouble({ kind, onRetry }) {
-    useEffect(() => { SplashScreen.hide(); }, []);
+    useHidesSplash();
 
     return (
         <ScreenFrame>

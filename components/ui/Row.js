@@ -7,13 +7,13 @@ import Icon from './Icon';
 import Tappable from './Tappable';
 
 /** A filled row: icon, title, detail, and `children` at the end. With a `tone` it is a banner. */
-export default function Row({ icon, title, detail, tone, isDimmed = false, endIcon, children, ...props }) {
+export default function Row({ icon, title, detail, tone, isDimmed = false, endIcon, style, children, ...props }) {
     const palette = usePalette();
     const Box = props.onPress ? Tappable : View;
     const color = tone ?? (isDimmed ? 'muted' : 'text');
 
     return (
-        <Box style={[ styles.row, { backgroundColor: tone ? toneOf(palette, tone).fill : palette.fill } ]} {...props}>
+        <Box style={[ styles.row, { backgroundColor: tone ? toneOf(palette, tone).fill : palette.fill }, style ]} {...props}>
             {icon && <Icon name={icon} color={tone ?? (isDimmed ? 'outline' : 'primary')} />}
             <View style={styles.words}>
                 <AppText kind={isDimmed ? 'body' : 'strong'} color={color}>{title}</AppText>

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { useLayout } from '../../includes/hooks/useLayout';
-import { RADIUS_PX, usePalette } from '../../includes/Theme';
+import { usePalette } from '../../includes/Theme';
 import Row from './Row';
 
 // Clear of a screen's main button.
@@ -16,9 +16,7 @@ function ToastNotice({ text1, text2 }) {
 
     return (
         <View role='alert' style={column}>
-            <View style={[ styles.edge, { borderColor: tones.aging.text } ]}>
-                <Row tone='aging' icon='alert-circle-outline' title={text1} detail={text2} />
-            </View>
+            <Row tone='aging' icon='alert-circle-outline' title={text1} detail={text2} style={[ styles.edge, { borderColor: tones.aging.text } ]} />
         </View>
     );
 }
@@ -31,5 +29,5 @@ export default function Toasts() {
 }
 
 const styles = StyleSheet.create({
-    edge: { borderWidth: 1, borderRadius: RADIUS_PX.row + 1 },
+    edge: { borderWidth: 1 },
 });

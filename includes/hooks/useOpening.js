@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { screensFor } from '../rules/Links';
 import { services } from '../services/Services';
 import { glimpseStore, openStore } from '../store/Store';
 import { useData, useStoreState } from './useData';
@@ -37,8 +38,8 @@ export function useOpening() {
 /** The commute at the top of Home; none if the app is opening on a link or on the countdown. */
 export function useFirstCommuteId() {
     const [ opensOnLink ] = useState(services.links.hasInitial);
-    const isUnderWay = useData(data => data.departure !== null);
+    const opensOnHome = useData(data => screensFor(null, data).at(-1).name === 'Home');
     const [ commuteId ] = useCommuteIds();
 
-    return opensOnLink || isUnderWay ? undefined : commuteId;
+    return opensOnHome && !opensOnLink ? commuteId : undefined;
 }

@@ -4,7 +4,7 @@ const pointKey = place => `${place.lat.toFixed(5)},${place.lon.toFixed(5)}`;
 
 export const isSameSpot = (one, other) => pointKey(one) === pointKey(other);
 
-export const byCreation = (one, other) => ((one.createdAt === other.createdAt ? one.id < other.id : one.createdAt < other.createdAt) ? -1 : 1);
+export const byCreation = (one, other) => Date.parse(one.createdAt) - Date.parse(other.createdAt) || (one.id < other.id ? -1 : 1);
 
 /** Typed addresses are Places too, but belong to their commute and are not listed. */
 export const savedPlaces = places => Object.values(places).filter(place => !place.commuteId).sort(byCreation);

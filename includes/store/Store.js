@@ -42,6 +42,9 @@ async function writeAll() {
 /** Resolves to whether everything changed so far is on disk. What failed stays in memory and is tried again. */
 export const save = () => waitingSave ??= enqueue(writeAll);
 
+/** Resolves once the reads and writes queued so far are over. */
+export const diskIsIdle = () => queue;
+
 /** Applies `update` to the data at once, and queues the write. Does nothing unless the store is open. */
 export function change(update = data => data) {
     if (!isStoreOpen()) { return; }

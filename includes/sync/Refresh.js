@@ -5,7 +5,7 @@ import { estimateFrom, failedAnswer, leaveNowFrom } from '../rules/MapsReply';
 import { outlookFor } from '../rules/Outlook';
 import { services } from '../services/Services';
 import { recordEstimates } from '../store/EstimateActions';
-import { currentData, save } from '../store/Store';
+import { currentData, diskIsIdle } from '../store/Store';
 
 // Not a failure: there was nothing to ask.
 const AT_DESTINATION = 'atDestination';
@@ -16,7 +16,7 @@ const unrecorded = [];
 // Replies that come while the disk is busy go in together, so that many commutes cost few changes.
 async function record(estimate) {
     unrecorded.push(estimate);
-    await save();
+    await diskIsIdle();
     recordEstimates(unrecorded.splice(0));
 }
 

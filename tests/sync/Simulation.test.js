@@ -5,6 +5,7 @@ import { MODES } from '../../includes/rules/Limits';
 import { clockTimeOf, dateOf, DAY_MS, MINUTE_MS } from '../../includes/rules/Time';
 import { widgetFace } from '../../includes/rules/WidgetFace';
 import { widgetProps } from '../../includes/rules/WidgetSnapshot';
+import { createStandInAlerts } from '../../includes/services/standins/StandInAlerts';
 import { createWorld } from '../../includes/services/standins/StandIns';
 import { draft, EVERY_DAY, GYM, HOME, OFFICE } from '../support/Examples';
 import { disk } from '../support/MemoryStorage';
@@ -102,11 +103,9 @@ test.each([ 1, 2, 3, 4 ])(`${WEEKS_PER_SEED} weeks of edits, failures, clock cha
         ...Array(8).fill(() => {}),
     ];
 
-    function countDeliveries() {
-        for (const alert of [ ...world.pendingAlerts.values() ].filter(({ fireAt }) => fireAt <= Date.now())) {
-            world.pendingAlerts.delete(alert.id);
-            world.delivered.push(alert);
-        }
+    async function countDeliveries() {
+        // Being asked makes the stand-in deliver what is due.
+        await createStandInAlerts(world).pending();
 
         for (const { id, title } of world.delivered.splice(0)) {
             const [ commuteId, date ] = id.split('/');
@@ -121,10 +120,10 @@ test.each([ 1, 2, 3, 4 ])(`${WEEKS_PER_SEED} weeks of edits, failures, clock cha
     }
 
     async function step() {
-        countDeliveries();
+        await countDeliveries();
         await app.reconcile();
         await app.save();
-        countDeliveries();
+        await countDeliveries();
 
         const before = app.currentData();
         const isKilled = random(12) === 0;
@@ -148,7 +147,7 @@ test.each([ 1, 2, 3, 4 ])(`${WEEKS_PER_SEED} weeks of edits, failures, clock cha
 
         expect(await app.reconcile()).toBe(true);
         checkSurfacesAgree(app, world, maps);
-        countDeliveries();
+        await countDeliveries();
     }
 
     await app.grantPro();

@@ -30,6 +30,8 @@ export default function PickerRow({ label, group, values, value, onChange }) {
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: 16, paddingVertical: 4, borderRadius: RADIUS_PX.row },
+
+    // Side by side the label takes the spare room; wrapped, the picker fills its own line.
     label: { flexGrow: 100, paddingVertical: 6, paddingRight: 8 },
     picker: { flexGrow: 1, minWidth: 150, maxWidth: '100%', minHeight: TARGET_PX, borderWidth: 0, fontFamily: FONTS.regular, fontSize: 16 },
     wheel: { height: 110, fontSize: 16 },
